@@ -1,0 +1,17 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plural forms.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would corrupt names such as O'Neill.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,1 @@
+export type Clipboard = { readText: () => Promise<string> };

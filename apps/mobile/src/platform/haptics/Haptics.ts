@@ -1,0 +1,3 @@
+export type HapticKind = 'impact' | 'success' | 'warning' | 'error';
+
+export type Haptics = { playHaptic: (kind: HapticKind) => void };

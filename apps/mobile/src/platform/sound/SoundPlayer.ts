@@ -1,0 +1,3 @@
+export type SoundName = 'targetMet' | 'targetMissed';
+
+export type SoundPlayer = { playSound: (name: SoundName) => void };

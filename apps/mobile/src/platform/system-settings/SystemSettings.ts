@@ -1,0 +1,1 @@
+export type SystemSettings = { openAppSettings: () => Promise<void> };
