@@ -1,0 +1,46 @@
+import type { RecordType, SyncFields } from '@/domain/records/records';
+import type { TypedRecord } from './changes';
+import { buildRecordKey } from './keys';
+import type { RecordStore } from './recordStore';
+import { getParentId, listChildRelations, listParentRelations, type Relation } from './relations';
+
+/** Whether the record is not deleted, and its parents through `relations` are visible. */
+export function isVisible(
+  records: RecordStore,
+  record: SyncFields,
+  relations: readonly Relation[],
+): boolean {
+  return (
+    record.deletedAt === null &&
+    relations.every(
+      relation =>
+        getVisibleRecord(records, relation.parentType, getParentId(record, relation)) !== undefined,
+    )
+  );
+}
+
+/** Returns undefined if the record or any of its ancestors is deleted or absent. */
+export function getVisibleRecord(
+  records: RecordStore,
+  type: RecordType,
+  id: string,
+): SyncFields | undefined {
+  const record = records.get(type, id);
+  return record && isVisible(records, record, listParentRelations(type)) ? record : undefined;
+}
+
+/** Lists `root` and its undeleted descendants once each, parents before children. */
+export function listSubtree(records: RecordStore, root: TypedRecord): TypedRecord[] {
+  const subtree = new Map([[buildRecordKey(root.type, root.record.id), root]]);
+  // A Map iterator also visits the entries added during iteration, which makes this breadth-first.
+  for (const parent of subtree.values()) {
+    for (const relation of listChildRelations(parent.type)) {
+      const type = relation.childType;
+      for (const record of records.listChildren(relation, parent.record.id)) {
+        if (record.deletedAt === null)
+          subtree.set(buildRecordKey(type, record.id), { type, record });
+      }
+    }
+  }
+  return [...subtree.values()];
+}

@@ -1,0 +1,122 @@
+import type { components } from '@/data/remote/api.generated';
+import type { Unsubscribe } from '@/platform/Unsubscribe';
+import type { AccountFiles } from './accountFiles';
+import { toChange, toTypedRecord, type Change } from './changes';
+import { CURSOR_KEY } from './keys';
+import type { LocalWriter } from './localWriter';
+import type { OutboxEntry, RejectionError } from './outbox';
+
+type Cursor = components['schemas']['Cursor'];
+type PushResult = components['schemas']['PushResult'];
+type SyncResponse = components['schemas']['SyncResponse'];
+
+/** Records written between two yields. */
+const BATCH_SIZE = 25;
+
+export type FailedChange = { change: Change; error: RejectionError };
+
+/** The side of the local database that sync uses. Its generators yield between write batches. */
+export type SyncStore = {
+  getCursor: () => Cursor | null;
+  getPendingCount: () => number;
+  scanPendingChanges: () => Generator<Change, void>;
+  listFailedChanges: () => FailedChange[];
+  /** Makes every failed change pending again. */
+  retryFailedChanges: () => void;
+  applyResponse: (response: SyncResponse) => Generator<void, void>;
+  /** Puts every record in the outbox, then clears the cursor. It deletes nothing. */
+  queueFullResync: () => Generator<void, void>;
+  subscribeToLocalWrites: (listener: () => void) => Unsubscribe;
+};
+
+export function createSyncStore(
+  { recordsFile, records, outbox, tracker }: AccountFiles,
+  writer: LocalWriter,
+): SyncStore {
+  function getCursor(): Cursor | null {
+    return (recordsFile.get(CURSOR_KEY) as Cursor | undefined) ?? null;
+  }
+
+  function writeCursor(cursor: Cursor | undefined): void {
+    writer.finishRollback();
+    recordsFile.write([{ key: CURSOR_KEY, value: cursor }]);
+  }
+
+  function* writeInBatches<T>(
+    items: Iterable<T>,
+    writeBatch: (batch: T[]) => void,
+  ): Generator<void, void> {
+    let batch: T[] = [];
+    writer.finishRollback();
+    for (const item of items) {
+      batch.push(item);
+      if (batch.length < BATCH_SIZE) continue;
+      writeBatch(batch);
+      batch = [];
+      yield;
+      writer.finishRollback();
+    }
+    writeBatch(batch);
+  }
+
+  function applyPushResults(results: PushResult[]): void {
+    const acknowledgedEntries: OutboxEntry[] = [];
+    const rejectedEntries: OutboxEntry[] = [];
+    for (const { type, id, changeId, status, error = { field: '', reason: status } } of results) {
+      const entry = outbox.get(type, id);
+      // An entry with another changeId was edited during the push, and is still pending.
+      if (entry?.record.changeId !== changeId) continue;
+      if (status === 'rejected') rejectedEntries.push({ ...entry, error });
+      else acknowledgedEntries.push(entry);
+    }
+    outbox.put(rejectedEntries);
+    // The server does not return a pushed record, so `records` must hold it before its entry goes.
+    records.merge(acknowledgedEntries);
+    outbox.remove(acknowledgedEntries);
+  }
+
+  return {
+    getCursor,
+    getPendingCount: outbox.getPendingCount,
+    *scanPendingChanges() {
+      for (const entry of outbox.scanPendingEntries()) {
+        if (!writer.isAwaitingRollback(entry.record.changeId)) yield toChange(entry);
+      }
+    },
+    listFailedChanges: () =>
+      outbox
+        .listFailedEntries()
+        .flatMap(entry => (entry.error ? [{ change: toChange(entry), error: entry.error }] : [])),
+    retryFailedChanges() {
+      writer.finishRollback();
+      // A pull may have replaced the rejected version with a newer one that the server accepts.
+      outbox.put(
+        outbox
+          .listFailedEntries()
+          .map(({ type, record }) => ({ type, record: records.get(type, record.id) ?? record })),
+      );
+      tracker.notifyListeners();
+    },
+    *applyResponse({ pushResults, changes, cursor }) {
+      try {
+        // The checkpoint goes first, so that a server restore which drops these writes is detected.
+        // The version goes last, so that an interrupted page is pulled again.
+        writeCursor({
+          syncVersion: getCursor()?.syncVersion ?? 0,
+          checkpointId: cursor.checkpointId,
+        });
+        yield* writeInBatches(pushResults, applyPushResults);
+        yield* writeInBatches(changes, batch => records.merge(batch.map(toTypedRecord)));
+        writeCursor(cursor);
+      } finally {
+        tracker.notifyListeners();
+      }
+    },
+    *queueFullResync() {
+      yield* writeInBatches(records.scanRecords(), outbox.merge);
+      writeCursor(undefined);
+      tracker.notifyListeners();
+    },
+    subscribeToLocalWrites: writer.subscribe,
+  };
+}

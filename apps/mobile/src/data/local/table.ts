@@ -1,0 +1,105 @@
+import type { RecordFields, RecordType, SyncFields } from '@/domain/records/records';
+import type { Clock } from '@/platform/clock/Clock';
+import { getVisibleRecord, isVisible, listSubtree } from './hierarchy';
+import type { LocalWriter } from './localWriter';
+import type { RecordStore } from './recordStore';
+import { listParentRelations, type ParentField } from './relations';
+
+/**
+ * Reads hide a record that is deleted, or whose parent is deleted or absent. They return cached
+ * records, which must not be mutated, in new unsorted arrays. A failed write throws.
+ */
+export type Table<T extends SyncFields, Field extends ParentField = never> = {
+  get: (id: string) => T | undefined;
+  listBy: (field: Field, parentId: string) => T[];
+  create: (fields: RecordFields<T>, id?: string) => T;
+  createMany: (fieldsList: readonly RecordFields<T>[]) => T[];
+  /** A deleted record stays deleted. */
+  update: (id: string, patch: Partial<RecordFields<T>>) => T;
+  /** Tombstones the record, then its descendants. */
+  delete: (id: string) => void;
+  /** Clears the tombstone of this record, but not those of its descendants. */
+  restore: (id: string) => T;
+};
+
+/** A table of one of `LISTABLE_TYPES`. */
+export type ListableTable<T extends SyncFields, Field extends ParentField = never> = Table<
+  T,
+  Field
+> & { listAll: () => T[] };
+
+type TableContext = {
+  records: RecordStore;
+  writer: LocalWriter;
+  clock: Clock;
+  generateId: () => string;
+};
+
+export function createTable<T extends SyncFields>(
+  type: RecordType,
+  { records, writer, clock, generateId }: TableContext,
+): ListableTable<T, ParentField> {
+  const parentRelations = listParentRelations(type);
+
+  /** An edit always beats the version that it was made on, even if the clock is behind. */
+  function buildVersionFields(previous?: SyncFields): Pick<SyncFields, 'updatedAt' | 'changeId'> {
+    const minUpdatedAtMs = previous === undefined ? 0 : Date.parse(previous.updatedAt) + 1;
+    const updatedAt = new Date(Math.max(clock.now(), minUpdatedAtMs)).toISOString();
+    return { updatedAt, changeId: generateId() };
+  }
+
+  function buildRecord(fields: RecordFields<T>, id: string, previous?: SyncFields): T {
+    return { ...fields, id, deletedAt: null, ...buildVersionFields(previous) } as T;
+  }
+
+  function getPreviousVersion(id: string): T | undefined {
+    writer.finishRollback();
+    return records.get(type, id) as T | undefined;
+  }
+
+  function saveRecord(record: T): T {
+    writer.write([{ type, record }]);
+    return record;
+  }
+
+  function savePatch(id: string, patch: Partial<RecordFields<T>> | { deletedAt: null }): T {
+    const previous = getPreviousVersion(id);
+    if (previous === undefined) throw new Error(`No ${type} has id ${id}`);
+    return saveRecord({ ...previous, ...patch, id, ...buildVersionFields(previous) });
+  }
+
+  return {
+    get: id => getVisibleRecord(records, type, id) as T | undefined,
+    listAll: () =>
+      records.listByType(type).filter(record => isVisible(records, record, parentRelations)) as T[],
+    listBy(field, parentId) {
+      const relation = parentRelations.find(candidate => candidate.field === field);
+      if (relation === undefined) throw new Error(`Type ${type} has no index on ${field}`);
+      if (getVisibleRecord(records, relation.parentType, parentId) === undefined) return [];
+      const otherRelations = parentRelations.filter(candidate => candidate !== relation);
+      return records
+        .listChildren(relation, parentId)
+        .filter(record => isVisible(records, record, otherRelations)) as T[];
+    },
+    create: (fields, id = generateId()) =>
+      saveRecord(buildRecord(fields, id, getPreviousVersion(id))),
+    createMany(fieldsList) {
+      const createdRecords = fieldsList.map(fields => buildRecord(fields, generateId()));
+      writer.write(createdRecords.map(record => ({ type, record })));
+      return createdRecords;
+    },
+    update: savePatch,
+    delete(id) {
+      const root = getPreviousVersion(id);
+      if (root === undefined || root.deletedAt !== null) return;
+      const deletedAt = new Date(clock.now()).toISOString();
+      writer.write(
+        listSubtree(records, { type, record: root }).map(member => ({
+          type: member.type,
+          record: { ...member.record, deletedAt, ...buildVersionFields(member.record) },
+        })),
+      );
+    },
+    restore: id => savePatch(id, { deletedAt: null }),
+  };
+}
