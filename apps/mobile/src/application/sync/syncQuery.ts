@@ -85,9 +85,14 @@ export function createSyncQuery(options: SyncQueryOptions): SyncQuery {
 
   return {
     computeStatus() {
-      const { data: lastSyncedAtMs = null, failureReason: error } = observer.getCurrentResult();
+      const {
+        data: lastSyncedAtMs = null,
+        failureReason: error,
+        isFetching,
+      } = observer.getCurrentResult();
       const pendingCount = syncStore.getPendingCount();
-      const isRunning = progress !== null;
+      // `isFetching` also covers the wait before a retry, which is when `error` is set.
+      const isRunning = progress !== null || (isFetching && error === null);
       return {
         state: deriveSyncState({ isRunning, isOnline: isOnline(), error, pendingCount }),
         isFirstSync: lastSyncedAtMs === null,

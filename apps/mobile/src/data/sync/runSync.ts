@@ -34,7 +34,15 @@ async function syncPage({
   const changes = await runInSlices(collectPushPage(syncStore.scanPendingChanges(), pushPageSize), {
     signal,
   });
+  if (signal?.aborted) throw new Error('runSync was aborted by its signal');
   const response = await postSync({ cursor: syncStore.getCursor(), changes });
+  // A proxy can answer 200 with a page of its own.
+  if (response.pushResults?.length !== changes.length) {
+    throw new ApiError(`Expected ${changes.length} pushResults in the response`, {
+      kind: 'http',
+      status: 200,
+    });
+  }
   await runInSlices(syncStore.applyResponse(response), { signal });
   return response;
 }
