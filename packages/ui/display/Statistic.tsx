@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Measurement, type MeasurementSize } from './Measurement';
+import { Text } from './Text';
+
+type StatisticProps = {
+  label: string;
+  value: string;
+  unit?: string;
+  size?: MeasurementSize;
+  captions?: string[];
+};
+
+export function Statistic({
+  label,
+  value,
+  unit,
+  size = 'statistic',
+  captions = [],
+}: StatisticProps): ReactElement {
+  const accessibleName = [`${label}: ${value} ${unit ?? ''}`.trim(), ...captions].join(', ');
+  return (
+    <View accessible role="group" aria-label={accessibleName} className="max-w-full grow">
+      <Text variant="overline" color="muted" className="mb-1">
+        {label}
+      </Text>
+      <Measurement value={value} unit={unit} size={size} />
+      {captions.map(caption => (
+        <Text key={caption} variant="caption" color="muted" numberOfLines={1}>
+          {caption}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** Lays out statistics side by side, and wraps them when the text is large. */
+export function StatisticRow({ children }: PropsWithChildren): ReactElement {
+  return <View className="flex-row flex-wrap gap-x-2 gap-y-3">{children}</View>;
+}

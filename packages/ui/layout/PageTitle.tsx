@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../display/Text';
+
+type PageTitleProps = { title: string; subtitle?: string; action?: ReactNode; className?: string };
+
+export function PageTitle({
+  title,
+  subtitle,
+  action,
+  className = '',
+}: PageTitleProps): ReactElement {
+  return (
+    <View className={`flex-row items-center gap-3 pt-1.5 ${className}`}>
+      <View className="flex-1 gap-0.5">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+    </View>
+  );
+}

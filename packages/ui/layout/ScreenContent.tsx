@@ -1,0 +1,50 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { use, type PropsWithChildren, type ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SECTION_GAP } from '../theme/layout';
+import { FooterHeightContext } from './Screen';
+
+// Leaves room below the caret for the rest of the field and its error.
+const FOCUSED_FIELD_MARGIN = 48;
+
+function useContentPadding(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  const hasFooter = use(FooterHeightContext) > 0;
+  return {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 6,
+    paddingBottom: SECTION_GAP + (hasFooter ? 0 : insets.bottom),
+  };
+}
+
+/** The scrolling body of a `Screen`. It keeps the focused field above the keyboard and footer. */
+export function ScreenScrollView({ children }: PropsWithChildren): ReactElement {
+  const footerHeight = use(FooterHeightContext);
+  const padding = useContentPadding();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...padding, flexGrow: 1, gap: SECTION_GAP }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** The virtualized body of a `Screen`. */
+export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
+  const padding = useContentPadding();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={padding}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type AccessibilityProps } from 'react-native';
+
+import { Icon } from '../display/Icon';
+import { Text, type TextColor } from '../display/Text';
+
+const ROW_CLASS_NAME = 'min-h-14.5 flex-1 flex-row items-center gap-3 px-4 py-2';
+
+type ListRowProps = AccessibilityProps & {
+  /** A string, or nested `Text` elements. */
+  title: ReactNode;
+  titleColor?: TextColor;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A separate control after the row, such as a menu button. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+};
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  hasChevron = false,
+  onPress,
+  onLongPress,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
+    </>
+  );
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          className={`${ROW_CLASS_NAME} active:opacity-60`}
+          {...accessibilityProps}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={ROW_CLASS_NAME} {...accessibilityProps}>
+          {content}
+        </View>
+      )}
+      {action ? <View className="-ml-3 pr-2">{action}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../display/Text';
+
+type SectionHeaderProps = { title: string; action?: ReactNode; className?: string };
+
+export function SectionHeader({ title, action, className = '' }: SectionHeaderProps): ReactElement {
+  return (
+    <View className={`min-h-8 flex-row items-center justify-between gap-2 pl-1 ${className}`}>
+      <Text role="heading" variant="overline" color="muted" className="shrink">
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN } from '../theme/layout';
+import { ToastOutlet } from '../toast/ToastOutlet';
+import { SheetModal } from './SheetModal';
+import { SheetTitle, type SheetTitleProps } from './SheetTitle';
+
+/** Keeps a toast above the sheet's last button. */
+export const SHEET_TOAST_OFFSET = 60;
+
+export type SheetProps = SheetTitleProps & {
+  /** Called for a backdrop press, Android's back button and a downward swipe. */
+  onClose: () => void;
+  /** Disables the swipe, so that `onClose` can ask before it unmounts the sheet. */
+  hasUnsavedChanges?: boolean;
+  children?: ReactNode;
+};
+
+/** A bottom sheet as tall as its content. It is open while it is mounted. */
+export function Sheet({
+  onClose,
+  hasUnsavedChanges = false,
+  children,
+  ...titleProps
+}: SheetProps): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN);
+  return (
+    <SheetModal isFullHeight={false} isSwipeToCloseEnabled={!hasUnsavedChanges} onClose={onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={titleProps.title}
+          className="gap-3.5 px-5"
+          style={{ paddingBottom }}
+        >
+          <SheetTitle {...titleProps} />
+          {children}
+          <ToastOutlet bottomOffset={paddingBottom + SHEET_TOAST_OFFSET} showsErrorsOnly />
+        </View>
+      </BottomSheetScrollView>
+    </SheetModal>
+  );
+}
