@@ -1,7 +1,8 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { createDeferredQuery } from '@/data/local/deferredQuery';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { useAccount } from './useAccount';
+import { useQueryResult } from './useQueryResult';
 
 /**
  * Runs a query over long histories after the first paint, in time slices; `query` yields between
@@ -13,5 +14,5 @@ export function useDeferredQuery<T>(
 ): T | undefined {
   const { database } = useAccount();
   const deferredQuery = useMemo(() => createDeferredQuery(database, query), [database, query]);
-  return useSyncExternalStore(deferredQuery.subscribe, deferredQuery.getResult);
+  return useQueryResult(deferredQuery);
 }

@@ -1,7 +1,8 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { createLiveQuery } from '@/data/local/liveQuery';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { useAccount } from './useAccount';
+import { useQueryResult } from './useQueryResult';
 
 /**
  * Runs `query` during render, and again when a record or list that it read changes.
@@ -10,5 +11,5 @@ import { useAccount } from './useAccount';
 export function useLocalQuery<T>(query: (database: LocalDatabase) => T): T {
   const { database } = useAccount();
   const liveQuery = useMemo(() => createLiveQuery(database, query), [database, query]);
-  return useSyncExternalStore(liveQuery.subscribe, liveQuery.getResult);
+  return useQueryResult(liveQuery);
 }
