@@ -8,6 +8,8 @@ type WriteFailureOptions = {
   afterCount?: number;
   /** How many writes fail then. Default: all, as with a full disk or a killed process. */
   failureCount?: number;
+  /** Receives the store of the first write that fails. */
+  onFirstFailure?: (storeId: string) => void;
 };
 
 export type MemoryStorage = KeyValueStorage & {
@@ -26,12 +28,15 @@ export function createMemoryStorage(): MemoryStorage {
   let counts: AccessCounts = { readCount: 0, writeCount: 0 };
   let remainingSuccessCount = 0;
   let remainingFailureCount = 0;
+  let reportFailure: WriteFailureOptions['onFirstFailure'];
 
-  function countWrite(key: string): void {
+  function countWrite(storeId: string, key: string): void {
     if (remainingSuccessCount > 0) {
       remainingSuccessCount -= 1;
     } else if (remainingFailureCount > 0) {
       remainingFailureCount -= 1;
+      reportFailure?.(storeId);
+      reportFailure = undefined;
       throw new Error(`Simulated write failure for key ${key}`);
     }
     counts.writeCount += 1;
@@ -50,11 +55,11 @@ export function createMemoryStorage(): MemoryStorage {
         return values.has(key);
       },
       set(key, value) {
-        countWrite(key);
+        countWrite(storeId, key);
         values.set(key, value);
       },
       remove(key) {
-        countWrite(key);
+        countWrite(storeId, key);
         values.delete(key);
       },
       listKeys() {
@@ -75,7 +80,8 @@ export function createMemoryStorage(): MemoryStorage {
     resetAccessCounts() {
       counts = { readCount: 0, writeCount: 0 };
     },
-    failWrites({ afterCount = 0, failureCount = Infinity } = {}) {
+    failWrites({ afterCount = 0, failureCount = Infinity, onFirstFailure } = {}) {
+      reportFailure = onFirstFailure;
       remainingSuccessCount = afterCount;
       remainingFailureCount = failureCount;
     },

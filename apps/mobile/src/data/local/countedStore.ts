@@ -38,7 +38,7 @@ export function openCountedStore(store: KeyValueStore): CountedStore {
 
   function markCorrupt(): void {
     isCorrupt = true;
-    store.remove(KEY_COUNT_KEY);
+    if (store.has(KEY_COUNT_KEY)) store.remove(KEY_COUNT_KEY);
     storedKeyCount = NaN;
   }
 

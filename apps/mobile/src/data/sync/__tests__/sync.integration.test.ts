@@ -1,0 +1,133 @@
+import fc from 'fast-check';
+import { Client } from 'pg';
+import { buildCustomProtocol, buildJump, buildTarget } from '@dev/builders/recordBuilders';
+import { startTestServer, type TestServer } from '@dev/server/testServer';
+import {
+  ACCOUNT_ID,
+  createJumps,
+  createSetWithParents,
+  createTestPhone,
+  listAirTimes,
+  type TestPhone,
+} from '@/data/local/__tests__/testPhone';
+import { openAccountFiles } from '@/data/local/accountFiles';
+import { updateSettings } from '@/data/local/settings';
+import type { SyncFields } from '@/domain/records/records';
+import { runSync } from '../runSync';
+import { listVisibleRecords } from './simulation/edits';
+import { createServerAccount } from './simulation/serverAccount';
+import { runSimulation } from './simulation/simulation';
+import { stepsArbitrary } from './simulation/steps';
+
+const SEED = Number(process.env.SYNC_SEED ?? 1);
+const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 40);
+const SERVER_START_TIMEOUT_MS = 300_000;
+/** Includes time to shrink a failing scenario. */
+const PROPERTY_TIMEOUT_MS = 300_000 + SEED_COUNT * 2000;
+
+let server: TestServer;
+let postgres: Client;
+
+jest.setTimeout(30_000);
+
+beforeAll(async () => {
+  server = await startTestServer();
+  postgres = new Client({ connectionString: server.databaseUrl });
+  await postgres.connect();
+}, SERVER_START_TIMEOUT_MS);
+
+afterAll(async () => {
+  await postgres?.end();
+  await server?.stop();
+});
+
+function listStoredRecords({ storage }: TestPhone) {
+  return [...openAccountFiles(storage, ACCOUNT_ID).records.scanRecords()].map(
+    ({ record }) => record,
+  );
+}
+
+function listVersions(records: SyncFields[]) {
+  return records.map(({ id, changeId }) => `${id} ${changeId}`).sort();
+}
+
+function listVisibleVersions({ database }: TestPhone) {
+  return listVersions(Object.values(listVisibleRecords(database)).flat());
+}
+
+async function syncToNewPhone(phone: TestPhone) {
+  const { postSync } = await createServerAccount(server.baseUrl, postgres);
+  const newPhone = createTestPhone();
+  await runSync({ syncStore: phone.database.syncStore, postSync });
+  await runSync({ syncStore: newPhone.database.syncStore, postSync });
+  return newPhone;
+}
+
+it('carries every field of every record type to another phone', async () => {
+  const phone = createTestPhone();
+  const { database } = phone;
+  const { athlete, session, set } = createSetWithParents(database);
+  database.athletes.update(athlete.id, {
+    bib: '02',
+    birthDate: '2008-02-29',
+    sex: 'F',
+    massKg: 72.5,
+    notes: 'O’Neill 🏐',
+  });
+  database.sessions.update(session.id, { athleteIds: [athlete.id], matId: 'AA:BB' });
+  database.protocols.create(buildCustomProtocol());
+  database.targets.create(buildTarget({ sessionId: session.id, athleteId: athlete.id }));
+  database.jumps.create(buildJump({ setId: set.id, groundMs: 213 }));
+  updateSettings(database, { units: 'in' });
+
+  const newPhone = await syncToNewPhone(phone);
+
+  expect(new Set(listStoredRecords(newPhone))).toEqual(new Set(listStoredRecords(phone)));
+});
+
+it('carries 2,500 jumps to another phone in pages', async () => {
+  const phone = createTestPhone();
+  const { set } = createSetWithParents(phone.database);
+  createJumps(phone.database, set.id, 2500);
+
+  const newPhone = await syncToNewPhone(phone);
+
+  expect(listAirTimes(newPhone.database, set.id)).toHaveLength(2500);
+});
+
+it('marks only the record that the server rejects as failed', async () => {
+  const phone = createTestPhone();
+  const { set } = createSetWithParents(phone.database);
+  phone.database.jumps.createMany([5000, 500].map(airMs => buildJump({ setId: set.id, airMs })));
+
+  const newPhone = await syncToNewPhone(phone);
+
+  expect(phone.database.syncStore.listFailedChanges()).toMatchObject([
+    { error: { field: 'airMs' } },
+  ]);
+  expect(listAirTimes(newPhone.database, set.id)).toEqual([500]);
+});
+
+it(
+  'converges three phones under mixed faults, with nothing lost or duplicated',
+  async () => {
+    const property = fc.asyncProperty(stepsArbitrary, async steps => {
+      const account = await createServerAccount(server.baseUrl, postgres);
+
+      const { phones, serverChanges, lostChanges } = await runSimulation(account, steps);
+
+      const jumpIndexes = serverChanges.flatMap(change =>
+        change.type === 'jump' ? [change.index] : [],
+      );
+      expect(lostChanges).toEqual([]);
+      expect(jumpIndexes).toEqual([...new Set(jumpIndexes)]);
+      for (const phone of phones) {
+        expect(listVersions(listStoredRecords(phone))).toEqual(listVersions(serverChanges));
+        expect(listVisibleVersions(phone)).toEqual(listVisibleVersions(phones[0]!));
+      }
+    });
+
+    await fc.assert(property, { seed: SEED, numRuns: SEED_COUNT });
+  },
+  PROPERTY_TIMEOUT_MS,
+);
