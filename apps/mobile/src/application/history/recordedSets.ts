@@ -1,0 +1,16 @@
+import type { LocalDatabase } from '@/data/local/localDatabase';
+import { sortOldestFirst } from '@/domain/history/chronology';
+import { listVisibleJumps, type RecordedSet } from '@/domain/metrics/countedJumps';
+import type { JumpSet } from '@/domain/records/records';
+
+export function readRecordedSet(database: LocalDatabase, set: JumpSet): RecordedSet {
+  const jumps = database.jumps.listBy('setId', set.id);
+  return { ...set, jumps: jumps.sort((left, right) => left.index - right.index) };
+}
+
+/** Reads the jumps of `sets`, oldest set first. Discarded and empty sets are omitted. */
+export function readVisibleSets(database: LocalDatabase, sets: readonly JumpSet[]): RecordedSet[] {
+  return sortOldestFirst(sets)
+    .map(set => readRecordedSet(database, set))
+    .filter(set => listVisibleJumps(set).length > 0);
+}

@@ -1,0 +1,90 @@
+import type { LocalDatabase } from '@/data/local/localDatabase';
+import { buildResults, type AthleteResult } from '@/domain/history/athleteResult';
+import { sortNewestFirst } from '@/domain/history/chronology';
+import { groupByKey } from '@/domain/history/groupByKey';
+import { buildRosterTrend, TREND_SESSION_COUNT, type RosterTrend } from '@/domain/history/trends';
+import type { JumpSet } from '@/domain/records/records';
+
+import { readVisibleSets } from './recordedSets';
+
+export type ResultKey = { sessionId: string; athleteId: string; protocolId: string };
+
+function readResults(
+  database: LocalDatabase,
+  sessionId: string,
+  sets: readonly JumpSet[],
+): AthleteResult[] {
+  const session = database.sessions.get(sessionId);
+  return session ? buildResults(session, readVisibleSets(database, sets)) : [];
+}
+
+/** Reads the results that `sets` make up, oldest first. */
+function* loadResults(
+  database: LocalDatabase,
+  sets: readonly JumpSet[],
+): Generator<void, AthleteResult[]> {
+  const results: AthleteResult[] = [];
+  for (const sessionSets of groupByKey(sets, set => set.sessionId)) {
+    yield;
+    results.push(...readResults(database, sessionSets[0].sessionId, sessionSets));
+  }
+  return results.sort((left, right) => left.startedAtMs - right.startedAtMs);
+}
+
+/** Every result of a session, in the order in which the athletes jumped. */
+export function listSessionResults(database: LocalDatabase, sessionId: string): AthleteResult[] {
+  return readResults(database, sessionId, database.sets.listBy('sessionId', sessionId));
+}
+
+/** Reads the jumps of this one result only. Returns undefined until the athlete has a jump. */
+export function getAthleteResult(
+  database: LocalDatabase,
+  { sessionId, athleteId, protocolId }: ResultKey,
+): AthleteResult | undefined {
+  const sets = database.sets
+    .listBy('sessionId', sessionId)
+    .filter(set => set.athleteId === athleteId && set.protocolId === protocolId);
+  return readResults(database, sessionId, sets)[0];
+}
+
+/** Every result of an athlete, oldest first. */
+export function loadAthleteResults(
+  database: LocalDatabase,
+  athleteId: string,
+): Generator<void, AthleteResult[]> {
+  return loadResults(database, database.sets.listBy('athleteId', athleteId));
+}
+
+/**
+ * An athlete's results under one protocol before the session `sessionId`, oldest first. It reads no
+ * jump of that session, so adding a jump to one of its sets does not invalidate the query.
+ */
+export function* loadEarlierResults(
+  database: LocalDatabase,
+  { sessionId, athleteId, protocolId }: ResultKey,
+): Generator<void, AthleteResult[]> {
+  const session = database.sessions.get(sessionId);
+  if (session === undefined) return [];
+  const startedAtMs = Date.parse(session.startedAt);
+  const earlierSets = database.sets.listBy('athleteId', athleteId).filter(set => {
+    if (set.protocolId !== protocolId) return false;
+    const setSession = database.sessions.get(set.sessionId);
+    return setSession !== undefined && Date.parse(setSession.startedAt) < startedAtMs;
+  });
+  return yield* loadResults(database, earlierSets);
+}
+
+/** Reads the roster's last eight sessions with jumps. Returns null if it has none. */
+export function* loadRosterTrend(
+  database: LocalDatabase,
+  rosterId: string,
+): Generator<void, RosterTrend | null> {
+  const resultsBySession: AthleteResult[][] = [];
+  for (const session of sortNewestFirst(database.sessions.listBy('rosterId', rosterId))) {
+    yield;
+    const results = listSessionResults(database, session.id);
+    if (results.length > 0) resultsBySession.unshift(results);
+    if (resultsBySession.length === TREND_SESSION_COUNT) break;
+  }
+  return buildRosterTrend(resultsBySession.flat());
+}
