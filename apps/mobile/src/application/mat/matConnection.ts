@@ -87,6 +87,9 @@ export function createMatConnection({
     const { mat } = store.getState();
     if (mat) connector.reconnectWithRetries(mat, { isImmediate: false });
   });
+  const unsubscribeFromBatteryLevel = matClient.onBatteryLevel(batteryPercent =>
+    store.setState({ batteryPercent }),
+  );
   const appStateSubscription = appState.addEventListener('change', state => {
     if (state === 'active') void refreshConnection();
   });
@@ -120,6 +123,7 @@ export function createMatConnection({
       isStopped = true;
       unsubscribeFromBluetoothState();
       unsubscribeFromDisconnect();
+      unsubscribeFromBatteryLevel();
       appStateSubscription.remove();
       scanner.stop();
       connector.disconnect();

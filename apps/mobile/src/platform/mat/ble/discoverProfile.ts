@@ -1,0 +1,15 @@
+import type { BleManager } from 'react-native-ble-plx';
+
+import type { MatProfile } from '../profiles/MatProfile';
+
+/** Finds the profile from the mat's services, because a connection by id has no advertisement. */
+export async function discoverProfile(
+  manager: BleManager,
+  matId: string,
+  profiles: readonly MatProfile[],
+): Promise<MatProfile> {
+  const { serviceUUIDs } = await manager.discoverAllServicesAndCharacteristicsForDevice(matId);
+  const profile = profiles.find(({ events }) => serviceUUIDs?.includes(events.serviceUuid));
+  if (!profile) throw new Error(`Device ${matId} has the event service of no mat profile`);
+  return profile;
+}
