@@ -1,0 +1,4 @@
+export const DEMO_ACCOUNT = {
+  email: 'coach@airmark.example',
+  password: 'airmark-demo',
+};
