@@ -1,0 +1,46 @@
+import type { CurrentSet } from '@/stores/liveSessionStore';
+
+import { attemptWrite } from './attemptWrite';
+import { resetSessionState } from './endSession';
+import { findAdjacentAthlete } from './queueOperations';
+import type { SessionContext } from './SessionContext';
+import { buildNextSet, completeSet, openSet, savePosition } from './setLifecycle';
+
+function skipDeletedAthlete(context: SessionContext, currentSet: CurrentSet): void {
+  const { database, services, store } = context;
+  const nextAthlete = findAdjacentAthlete(database, currentSet, 1);
+  if (!nextAthlete) {
+    resetSessionState(context);
+    const patch = {
+      state: 'ended',
+      endedAt: new Date(services.clock.now()).toISOString(),
+    } as const;
+    attemptWrite(context, () => database.sessions.update(currentSet.sessionId, patch));
+    return;
+  }
+  const nextSet = buildNextSet(context, { ...currentSet, athleteId: nextAthlete.id });
+  openSet(context, nextSet);
+  // The deleted athlete may still be jumping, and those jumps must not get the next one's name.
+  store.setState({ isPaused: true, notice: { kind: 'athleteDeleted' } });
+  attemptWrite(context, () => savePosition(database, nextSet));
+}
+
+/**
+ * Adapts the open session to records that another screen or phone changed. Each branch updates
+ * the store before it writes, because a write calls this function again.
+ */
+export function reconcileSession(context: SessionContext): void {
+  const { database, store } = context;
+  const { currentSet, isSetComplete } = store.getState();
+  if (!currentSet) return;
+
+  const session = database.sessions.get(currentSet.sessionId);
+  const storedSet = database.sets.get(currentSet.id);
+  if (!session || session.state === 'ended') {
+    resetSessionState(context);
+  } else if (!database.athletes.get(currentSet.athleteId)) {
+    skipDeletedAthlete(context, currentSet);
+  } else if (!isSetComplete && storedSet && storedSet.athleteId !== currentSet.athleteId) {
+    attemptWrite(context, () => completeSet(context, currentSet.id));
+  }
+}
