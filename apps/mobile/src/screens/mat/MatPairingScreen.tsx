@@ -1,0 +1,74 @@
+import { Banner, Button, Screen, ScreenScrollView } from '@airmark/ui';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NavigationBar } from '@/components/NavigationBar';
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+import { NearbyMats } from './components/NearbyMats';
+import { PairingAction } from './components/PairingAction';
+import { PairingHelpSheet } from './components/PairingHelpSheet';
+import { PairingStatus } from './components/PairingStatus';
+import type { PairingPhase } from './pairingPhase';
+import { usePairing } from './usePairing';
+
+const PHASES_WITH_LIST: readonly PairingPhase[] = [
+  'scanning',
+  'found',
+  'noneFound',
+  'connecting',
+  'connectFailed',
+  'connected',
+];
+
+export function MatPairingScreen({ navigation, route }: ScreenProps<'MatPairing'>): ReactElement {
+  const { t } = useTranslation();
+  const { continuesToSetup, protocolId } = route.params ?? {};
+  const phase = usePairing();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const hasList = PHASES_WITH_LIST.includes(phase);
+
+  useEffect(() => {
+    if (continuesToSetup && phase === 'connected') {
+      navigation.popTo('SessionSetup', protocolId ? { protocolId } : undefined, { merge: true });
+    }
+  }, [continuesToSetup, navigation, phase, protocolId]);
+
+  function leaveScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={<NavigationBar title={t('mat.pairing.title')} />}
+      footer={
+        <>
+          {hasList && (
+            <Button
+              variant="link"
+              size="small"
+              label={t('mat.help.title')}
+              onPress={() => setIsHelpOpen(true)}
+            />
+          )}
+          <PairingAction phase={phase} onLeave={leaveScreen} />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        {phase === 'poweredOff' && (
+          <Banner
+            title={t('mat.pairing.bluetoothOff.title')}
+            message={t('mat.pairing.bluetoothOff.message')}
+          />
+        )}
+        <View className={hasList ? 'pt-3' : 'grow'}>
+          <PairingStatus phase={phase} />
+          {hasList && <NearbyMats />}
+        </View>
+      </ScreenScrollView>
+      {isHelpOpen && <PairingHelpSheet onClose={() => setIsHelpOpen(false)} />}
+    </Screen>
+  );
+}

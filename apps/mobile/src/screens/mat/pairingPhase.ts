@@ -1,0 +1,27 @@
+import type { BluetoothState, ScanFailure } from '@/platform/mat/MatClient';
+import type { MatState } from '@/stores/matStore';
+
+export type PairingPhase =
+  | 'asking'
+  | Exclude<BluetoothState, 'ready'>
+  | 'scanning'
+  | ScanFailure
+  | 'found'
+  | 'noneFound'
+  | 'connecting'
+  | 'connectFailed'
+  | 'connected';
+
+export function getPairingPhase({
+  bluetoothState,
+  status,
+  scanStatus,
+  nearbyMats,
+}: MatState): PairingPhase {
+  if (bluetoothState === 'unknown') return 'asking';
+  if (bluetoothState !== 'ready') return bluetoothState;
+  if (status === 'connected' || status === 'connectFailed') return status;
+  if (status === 'connecting' || status === 'reconnecting') return 'connecting';
+  if (scanStatus !== 'idle' && scanStatus !== 'finished') return scanStatus;
+  return nearbyMats.length > 0 ? 'found' : 'noneFound';
+}
