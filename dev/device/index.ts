@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DeviceApp } from './DeviceApp';
+
+registerRootComponent(DeviceApp);
