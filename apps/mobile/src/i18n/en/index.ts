@@ -8,6 +8,7 @@ import { live } from './live';
 import { mat } from './mat';
 import { metrics } from './metrics';
 import { protocols } from './protocols';
+import { recovery } from './recovery';
 import { rosters } from './rosters';
 import { settings } from './settings';
 import { setup } from './setup';
@@ -24,6 +25,7 @@ export const en = {
   mat,
   metrics,
   protocols,
+  recovery,
   rosters,
   settings,
   setup,

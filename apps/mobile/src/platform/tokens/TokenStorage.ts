@@ -1,4 +1,5 @@
-export type AuthTokens = { token: string; refreshToken: string };
+/** `accountId` names the owner, so that tokens are never sent with another account's records. */
+export type AuthTokens = { accountId: string; token: string; refreshToken: string };
 
 export type TokenStorage = {
   loadTokens: () => Promise<AuthTokens | null>;

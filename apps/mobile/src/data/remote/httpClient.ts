@@ -1,0 +1,32 @@
+import axios, { type AxiosError, type AxiosInstance } from 'axios';
+
+import type { components } from './api.generated';
+import { ApiError } from './ApiError';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export type Schemas = components['schemas'];
+
+/** A proxy's error page has none of the fields. */
+type ErrorBody = Partial<Schemas['ErrorResponse']> | null;
+
+// The AxiosError is not kept as `cause`, because its config holds the password or token.
+function toApiError({ message, response }: AxiosError<ErrorBody>): ApiError {
+  if (!response) return new ApiError(message, { kind: 'network' });
+  return new ApiError(response.data?.message ?? message, {
+    kind: 'http',
+    status: response.status,
+    code: response.data?.code,
+    field: response.data?.field,
+    retryAfterSec: Number(response.headers['retry-after']) || undefined,
+  });
+}
+
+/** Creates a client whose requests reject with an `ApiError`. */
+export function createHttpClient(baseUrl: string): AxiosInstance {
+  const client = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+  client.interceptors.response.use(undefined, (error: AxiosError<ErrorBody>) => {
+    throw toApiError(error);
+  });
+  return client;
+}
