@@ -1,0 +1,22 @@
+import { useState, type ReactElement } from 'react';
+
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+import { ConfirmResetForm } from './components/ConfirmResetForm';
+import { RequestResetForm } from './components/RequestResetForm';
+
+export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): ReactElement {
+  const [email, setEmail] = useState(route.params.email);
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function showCodeStep(recipientEmail: string): void {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+
+  return isCodeSent ? (
+    <ConfirmResetForm email={email} onBack={() => setIsCodeSent(false)} />
+  ) : (
+    <RequestResetForm initialEmail={email} onSent={showCodeStep} />
+  );
+}

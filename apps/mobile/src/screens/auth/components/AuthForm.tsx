@@ -1,0 +1,55 @@
+import { Banner, Button, Screen, ScreenScrollView, Text } from '@airmark/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import type { ServerFormStatus } from '@/hooks/useServerForm';
+
+type AuthFormProps = {
+  form: ServerFormStatus;
+  title: string;
+  subtitle: string;
+  submitLabel: string;
+  header?: ReactNode;
+  logo?: ReactNode;
+  /** Hidden while the keyboard is open, to leave room for the fields. */
+  secondaryAction?: ReactNode;
+  children: ReactNode;
+};
+
+/** The layout of every screen that asks for credentials. */
+export function AuthForm({
+  form,
+  title,
+  subtitle,
+  submitLabel,
+  header,
+  logo,
+  secondaryAction,
+  children,
+}: AuthFormProps): ReactElement {
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  return (
+    <Screen
+      header={header}
+      footer={
+        <View className="gap-3">
+          {form.formError ? <Banner tone="danger" message={form.formError} /> : null}
+          <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
+          {!isKeyboardVisible && secondaryAction}
+        </View>
+      }
+    >
+      <ScreenScrollView>
+        {logo}
+        <View className="gap-2.5 pt-2 pb-5">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="muted">{subtitle}</Text>
+        </View>
+        <View className="grow gap-4">{children}</View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { TopBar } from '@airmark/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { NEW_PASSWORD_INPUT_PROPS } from '@/components/forms/credentialInputProps';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { useAuth } from '@/hooks/useAuth';
+import { useCredentialSchemas } from '@/hooks/useCredentialSchemas';
+import { useServerForm } from '@/hooks/useServerForm';
+
+import { AuthForm } from './AuthForm';
+import { ResendCodeButton } from './ResendCodeButton';
+
+type ConfirmResetFormProps = { email: string; onBack: () => void };
+
+export function ConfirmResetForm({ email, onBack }: ConfirmResetFormProps): ReactElement {
+  const { t } = useTranslation();
+  const auth = useAuth();
+  const { code, newPassword } = useCredentialSchemas();
+  const form = useServerForm({
+    schema: z.object({ code, newPassword }),
+    defaultValues: { code: '', newPassword: '' },
+    sendRequest: values => auth.confirmPasswordReset({ email, ...values }),
+    fieldByErrorCode: { reset_code_invalid: 'code' },
+  });
+
+  return (
+    <AuthForm
+      form={form}
+      header={<TopBar onDismiss={onBack} />}
+      title={t('auth.confirmReset.title')}
+      subtitle={t('auth.confirmReset.subtitle', { email })}
+      submitLabel={t('auth.confirmReset.submit')}
+    >
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('auth.confirmReset.code')}
+        labelAction={<ResendCodeButton email={email} />}
+        placeholder={t('auth.confirmReset.codePlaceholder')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormTextField
+        {...NEW_PASSWORD_INPUT_PROPS}
+        control={form.control}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        hint={t('auth.passwordHint')}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+    </AuthForm>
+  );
+}
