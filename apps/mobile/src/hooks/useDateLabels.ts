@@ -1,5 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +18,15 @@ type DateLabels = {
   formatRelativeDay: (timeMs: number) => string;
   /** For the title of a row: "Today", "Yesterday" or "Mon, Jan 4". */
   formatDayTitle: (timeMs: number) => string;
+  /** "3:30 PM". */
+  formatTime: (timeMs: number) => string;
+  /** "3:30 to 3:52 PM". A range that ends on a later day shows only its start. */
+  formatTimeRange: (startMs: number, endMs: number) => string;
 };
+
+function formatTime(timeMs: number): string {
+  return format(timeMs, 'h:mm a');
+}
 
 export function useDateLabels(): DateLabels {
   const { t } = useTranslation();
@@ -42,5 +52,12 @@ export function useDateLabels(): DateLabels {
     return formatDate(timeMs, 'shortWeekday');
   }
 
-  return { formatDate, formatRelativeDay, formatDayTitle };
+  function formatTimeRange(startMs: number, endMs: number): string {
+    if (!isSameDay(startMs, endMs) || isSameMinute(startMs, endMs)) return formatTime(startMs);
+    const isSameDayPeriod = format(startMs, 'a') === format(endMs, 'a');
+    const start = isSameDayPeriod ? format(startMs, 'h:mm') : formatTime(startMs);
+    return t('history.dates.timeRange', { start, end: formatTime(endMs) });
+  }
+
+  return { formatDate, formatRelativeDay, formatDayTitle, formatTime, formatTimeRange };
 }

@@ -27,9 +27,9 @@ export const history = {
     },
   },
   filters: {
-    roster: 'Roster',
+    rosterLabel: 'Roster: {{name}}',
     protocol: 'Protocol',
-    allRosters: 'All rosters',
+    protocolLabel: 'Protocol: {{name}}',
     allProtocols: 'All protocols',
     clear: 'Show all sessions',
   },
@@ -39,7 +39,7 @@ export const history = {
   },
   noMatches: {
     title: 'No matching sessions',
-    message: 'This roster hasn’t done this protocol yet.',
+    message: 'Try another roster or protocol.',
   },
   firstSync: {
     title: 'Getting your sessions',
@@ -87,7 +87,6 @@ export const history = {
     missingMessage: 'Its jumps are no longer in your history.',
   },
   sets: {
-    setNumber: 'Set {{number}}',
     best: 'Best',
     mean: 'Mean',
     bestN: 'Best {{count}}',
@@ -102,7 +101,6 @@ export const history = {
     deleteJumpTitle: 'Delete jump {{index}}?',
     deleteJumpMessage:
       'This {{height}} jump is removed from bests, rankings, charts and exports on all your devices.',
-    jumpDeleted: 'Jump deleted',
   },
   moveSet: {
     action: 'Move set to another athlete',
@@ -119,6 +117,10 @@ export const history = {
     age_one: '{{count}} year',
     age_other: '{{count}} years',
     recent: 'Recent {{value}}',
+    countermovementAbbreviation: 'CMJ',
+    bestLabels: { height: 'Best height', rsi: 'Best RSI', air: 'In air', ground: 'On ground' },
+    notMeasured: 'Not tested',
+    newSession: 'New session',
     charts: 'Charts',
     export: 'Export',
     notes: 'Notes',

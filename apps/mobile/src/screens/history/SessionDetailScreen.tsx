@@ -1,0 +1,65 @@
+import { Screen, ScreenScrollView, StatusView } from '@airmark/ui';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getSessionDetail } from '@/application/history/sessionDetail';
+import { NavigationBar } from '@/components/NavigationBar';
+import type { LocalDatabase } from '@/data/local/localDatabase';
+import { listProtocolsByUsage } from '@/domain/history/trends';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+import { SessionActions } from './components/session/SessionActions';
+import { SessionResults } from './components/session/SessionResults';
+import { SessionTitle } from './components/session/SessionTitle';
+
+export function SessionDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'SessionDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { sessionId, athleteId, protocolId } = route.params;
+  const detail = useLocalQuery(
+    useCallback((database: LocalDatabase) => getSessionDetail(database, sessionId), [sessionId]),
+  );
+  if (detail === undefined) {
+    return (
+      <Screen header={<NavigationBar />}>
+        <ScreenScrollView>
+          <StatusView
+            icon={CalendarX}
+            tone="neutral"
+            title={t('history.session.missingTitle')}
+            message={t('history.session.missingMessage')}
+          />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+
+  const protocols = listProtocolsByUsage(detail.results);
+  const protocol = protocols.find(({ id }) => id === protocolId) ?? protocols[0];
+  return (
+    <Screen header={<NavigationBar actions={<SessionActions detail={detail} />} />}>
+      {protocol ? (
+        <SessionResults
+          detail={detail}
+          protocol={protocol}
+          initialAthleteId={athleteId}
+          onSelectProtocol={selectedId => navigation.setParams({ protocolId: selectedId })}
+        />
+      ) : (
+        <ScreenScrollView>
+          <SessionTitle detail={detail} />
+          <StatusView
+            icon={CalendarX}
+            tone="neutral"
+            title={t('history.session.emptyTitle')}
+            message={t('history.session.emptyMessage')}
+          />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { Badge, ListRow, Measurement, Text } from '@airmark/ui';
+import { format } from 'date-fns/format';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { loadSessionTotals } from '@/application/history/sessionDetail';
+import { joinCaption, joinLabel } from '@/components/results/joinText';
+import type { LocalDatabase } from '@/data/local/localDatabase';
+import type { SessionEntry } from '@/domain/history/sessionEntry';
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { useDeferredQuery } from '@/hooks/useDeferredQuery';
+import { useLiveSessionState } from '@/hooks/useLiveSessionState';
+
+import { formatTotals } from '../../formatTotals';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+type DayTileProps = { timeMs: number };
+
+function DayTile({ timeMs }: DayTileProps): ReactElement {
+  return (
+    <View className="min-w-9 items-center py-1">
+      <Measurement value={format(timeMs, 'd')} />
+      <Text variant="overline" color="muted" maxFontSizeMultiplier={1.2}>
+        {format(timeMs, 'EEE')}
+      </Text>
+    </View>
+  );
+}
+
+/** Empty until the totals are loaded. */
+function useTotalTexts(sessionId: string): string[] {
+  const { t } = useTranslation();
+  const totals = useDeferredQuery(
+    useCallback((database: LocalDatabase) => loadSessionTotals(database, sessionId), [sessionId]),
+  );
+  return totals === undefined ? [] : formatTotals(t, totals);
+}
+
+type SessionRowProps = { entry: SessionEntry; onPress: () => void };
+
+export function SessionRow({ entry, onPress }: SessionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateLabels();
+  const { session, rosterName } = entry;
+  const totalTexts = useTotalTexts(session.id);
+  const isOpen = useLiveSessionState(state => state.sessionId === session.id);
+  const startedAtMs = Date.parse(session.startedAt);
+  const date = formatDate(startedAtMs, 'longWeekday');
+
+  return (
+    <ListRow
+      aria-label={joinLabel([rosterName, date, ...totalTexts, isOpen && t('history.inProgress')])}
+      title={rosterName}
+      // The placeholder keeps the row's height while the totals load.
+      subtitle={joinCaption(totalTexts) || NO_BREAK_SPACE}
+      leading={<DayTile timeMs={startedAtMs} />}
+      trailing={isOpen && <Badge tone="accent" label={t('history.inProgress')} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}

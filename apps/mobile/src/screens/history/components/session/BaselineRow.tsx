@@ -1,0 +1,67 @@
+import { Icon, Measurement, Text } from '@airmark/ui';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { BaselineBadge, formatBaselineStatus } from '@/components/results/BaselineBadge';
+import { joinLabel } from '@/components/results/joinText';
+import type { BaselineComparison } from '@/domain/history/baseline';
+import { formatAthleteName } from '@/domain/rosters/athleteName';
+import { useMetricFormat } from '@/hooks/useMetricFormat';
+
+import type { ResultRow } from '../../useProtocolResults';
+
+function formatSignedPercent(value: number, reference: number): string {
+  const magnitude = ((Math.abs(value - reference) * 100) / reference).toFixed(1);
+  if (Number(magnitude) === 0) return magnitude;
+  return `${value > reference ? '+' : '−'}${magnitude}`;
+}
+
+function useBaselineCaption(baseline: BaselineComparison | null): string {
+  const { t } = useTranslation();
+  const { formatParts, formatText } = useMetricFormat();
+  if (baseline === null) return t('history.session.noResult');
+  if (baseline.status === 'insufficientHistory') {
+    return t('history.baseline.missing', { count: baseline.missingSessionCount });
+  }
+  return t('history.baseline.means', {
+    sessionMean: formatParts(baseline.metric, baseline.sessionMean).value,
+    baselineMean: formatText(baseline.metric, baseline.baselineMean),
+  });
+}
+
+type BaselineRowProps = { row: ResultRow; onPress: () => void };
+
+export function BaselineRow({ row, onPress }: BaselineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const name = formatAthleteName(row.athlete);
+  const caption = useBaselineCaption(row.baseline);
+  const baseline = row.baseline?.status === 'insufficientHistory' ? null : row.baseline;
+  const change = baseline && formatSignedPercent(baseline.sessionMean, baseline.baselineMean);
+  const unit = t('metrics.unit.percent');
+  const status = baseline && formatBaselineStatus(t, baseline);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinLabel([name, status, change && `${change}${unit}`, caption])}
+      onPress={onPress}
+      className="min-h-14.5 flex-row items-center gap-2 py-2 pr-3 pl-4 active:opacity-60"
+    >
+      <View className="flex-1 gap-0.5">
+        <View className="min-h-6 flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-0.5">
+          <Text variant="bodyStrong" numberOfLines={2} className="shrink">
+            {name}
+          </Text>
+          {baseline && baseline.status !== 'typical' && <BaselineBadge baseline={baseline} />}
+        </View>
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      </View>
+      {change !== null && <Measurement value={change} unit={unit} />}
+      <Icon icon={ChevronRight} size={18} color="muted" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,67 @@
+import { Icon, Measurement, Text } from '@airmark/ui';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { joinLabel } from '@/components/results/joinText';
+import { ShortPersonalBestBadge } from '@/components/results/PersonalBestBadge';
+import { ResultValue } from '@/components/results/ResultValue';
+import type { Metric } from '@/domain/metrics/metric';
+import { formatAthleteName } from '@/domain/rosters/athleteName';
+import { useMetricFormat } from '@/hooks/useMetricFormat';
+
+import type { ResultRow } from '../../useProtocolResults';
+
+/** The smaller value over the larger, so the first rank has the longest bar on every metric. */
+function computeBarPercent(value: number | null, topValue: number | null): number {
+  if (value === null || topValue === null) return 0;
+  return (Math.min(value, topValue) / Math.max(value, topValue)) * 100;
+}
+
+type RankingRowProps = {
+  row: ResultRow;
+  metric: Metric;
+  topValue: number | null;
+  onPress: () => void;
+};
+
+export function RankingRow({ row, metric, topValue, onPress }: RankingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatText } = useMetricFormat();
+  const { athlete, rank, best, personalBest } = row;
+  const name = formatAthleteName(athlete);
+  const accessibilityLabel = joinLabel([
+    rank !== null && t('history.session.rank', { rank }),
+    name,
+    best === null ? t('history.session.noResult') : formatText(metric, best),
+    personalBest && t('metrics.personalBest'),
+  ]);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      className="min-h-14.5 flex-row items-center gap-2 py-2 pr-3 pl-2.5 active:opacity-60"
+    >
+      <View className="min-w-6.5 items-center">
+        <Measurement size="tile" color="muted" value={String(rank ?? t('metrics.missingValue'))} />
+      </View>
+      <View className="flex-1 gap-1 pr-1 pb-1">
+        <View className="min-h-6 flex-row items-center gap-1.5">
+          <Text variant="bodyStrong" numberOfLines={2} className="shrink">
+            {name}
+          </Text>
+          {personalBest && <ShortPersonalBestBadge />}
+        </View>
+        <View
+          className="h-1.25 rounded-full bg-accent"
+          style={{ width: `${computeBarPercent(best, topValue)}%` }}
+        />
+      </View>
+      <ResultValue metric={metric} value={best} />
+      <Icon icon={ChevronRight} size={18} color="muted" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,76 @@
+import { ListGroupItem, ScreenList, SegmentedControl, Spinner, Text } from '@airmark/ui';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { sortByDecline } from '@/domain/history/baseline';
+
+import type { ProtocolResults, ResultRow } from '../../useProtocolResults';
+import { BaselineRow } from './BaselineRow';
+import { RankingRow } from './RankingRow';
+
+function BaselineMethod(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" color="muted" className="px-1 pt-3.5">
+      {t('history.baseline.method')}
+    </Text>
+  );
+}
+
+type ResultListProps = {
+  results: ProtocolResults;
+  header: ReactNode;
+  onSelectAthlete: (athleteId: string) => void;
+};
+
+export function ResultList({ results, header, onSelectAthlete }: ResultListProps): ReactElement {
+  const { t } = useTranslation();
+  const [view, setView] = useState<'ranking' | 'baseline'>('ranking');
+  const viewOptions = [
+    { value: 'ranking', label: t('history.session.ranking') },
+    { value: 'baseline', label: t('history.baseline.title') },
+  ] as const;
+  const rows = useMemo(() => {
+    if (view === 'ranking') return results.rows;
+    return results.isLoadingComparisons ? [] : sortByDecline(results.rows);
+  }, [view, results]);
+
+  function renderRow(row: ResultRow): ReactElement {
+    const selectAthlete = () => onSelectAthlete(row.athlete.id);
+    if (view === 'baseline') return <BaselineRow row={row} onPress={selectAthlete} />;
+    return (
+      <RankingRow
+        row={row}
+        metric={results.metric}
+        topValue={results.teamBest}
+        onPress={selectAthlete}
+      />
+    );
+  }
+
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={row => row.athlete.id}
+      renderItem={({ item, index }) => (
+        <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
+          {renderRow(item)}
+        </ListGroupItem>
+      )}
+      ListHeaderComponent={
+        <View className="gap-2.5 pb-3.5">
+          {header}
+          <SegmentedControl
+            label={t('history.session.view')}
+            options={viewOptions}
+            value={view}
+            onChange={setView}
+          />
+        </View>
+      }
+      ListEmptyComponent={<Spinner />}
+      ListFooterComponent={view === 'baseline' ? <BaselineMethod /> : null}
+    />
+  );
+}

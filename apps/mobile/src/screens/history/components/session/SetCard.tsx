@@ -1,0 +1,95 @@
+import { Button, Card, Statistic, StatisticRow, Text } from '@airmark/ui';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PersonalBestBadge } from '@/components/results/PersonalBestBadge';
+import type { PersonalBest } from '@/domain/history/personalBest';
+import type { RecordedSet } from '@/domain/metrics/countedJumps';
+import { summarizeSet } from '@/domain/metrics/setSummary';
+import type { Jump } from '@/domain/records/records';
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { useLiveSessionState } from '@/hooks/useLiveSessionState';
+import { useMetricFormat } from '@/hooks/useMetricFormat';
+
+import { JumpTable } from './JumpTable';
+
+type SetStatisticsProps = { set: RecordedSet };
+
+function SetStatistics({ set }: SetStatisticsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatParts } = useMetricFormat();
+  const summary = summarizeSet(set);
+  if (summary === null) return null;
+
+  const { metric, best, mean, bestNMean, dropOffPercent } = summary;
+  const { bestN } = set.protocolSnapshot;
+  return (
+    <StatisticRow>
+      <Statistic size="row" label={t('history.sets.best')} {...formatParts(metric, best)} />
+      <Statistic size="row" label={t('history.sets.mean')} {...formatParts(metric, mean)} />
+      {bestN !== null && (
+        <Statistic
+          size="row"
+          label={t('history.sets.bestN', { count: bestN })}
+          {...formatParts(metric, bestNMean)}
+        />
+      )}
+      {dropOffPercent !== null && (
+        <Statistic
+          size="row"
+          label={t('history.sets.fatigueIndex')}
+          value={dropOffPercent.toFixed(1)}
+          unit={t('metrics.unit.percent')}
+        />
+      )}
+    </StatisticRow>
+  );
+}
+
+type SetCardProps = {
+  set: RecordedSet;
+  /** Of the result that `set` belongs to. Its jump may be in another set. */
+  personalBest: PersonalBest | null;
+  onMove: () => void;
+  onDeleteJump: (jump: Jump) => void;
+};
+
+export function SetCard({ set, personalBest, onMove, onDeleteJump }: SetCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useDateLabels();
+  // Later jumps would follow the live session's current set to the other athlete.
+  const isCurrentSet = useLiveSessionState(state => state.currentSet?.id === set.id);
+  const hasPersonalBest = set.jumps.some(jump => jump.id === personalBest?.jumpId);
+
+  return (
+    <Card className="gap-3 pt-3 pb-1.5">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text role="heading" variant="bodyStrong">
+            {set.protocolSnapshot.name}
+          </Text>
+          <View className="min-h-7 flex-row flex-wrap content-center items-center gap-x-2">
+            <Text variant="caption" color="muted">
+              {isCurrentSet ? t('history.inProgress') : formatTime(Date.parse(set.startedAt))}
+            </Text>
+            {personalBest && hasPersonalBest && <PersonalBestBadge personalBest={personalBest} />}
+          </View>
+        </View>
+        {!isCurrentSet && (
+          <Button
+            variant="link"
+            size="small"
+            icon={ArrowRightLeft}
+            label={t('history.moveSet.shortAction')}
+            accessibilityLabel={t('history.moveSet.action')}
+            onPress={onMove}
+          />
+        )}
+      </View>
+      <SetStatistics set={set} />
+      <JumpTable set={set} personalBest={personalBest} onDeleteJump={onDeleteJump} />
+    </Card>
+  );
+}
