@@ -1,14 +1,11 @@
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { DEFAULT_PROTOCOLS } from '@/domain/protocols/defaultProtocols';
 import type { Protocol } from '@/domain/protocols/protocol';
-
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
+import { compareText } from '@/domain/text/compareText';
 
 /** Sorted by name. */
 export function listCustomProtocols(database: LocalDatabase): Protocol[] {
-  return database.protocols
-    .listAll()
-    .sort((left, right) => nameCollator.compare(left.name, right.name));
+  return database.protocols.listAll().sort((left, right) => compareText(left.name, right.name));
 }
 
 /** The defaults in their fixed order, then the custom protocols. */

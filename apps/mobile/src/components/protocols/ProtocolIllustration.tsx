@@ -23,10 +23,9 @@ export const ProtocolIllustration = memo(function ProtocolIllustration({
 }: ProtocolIllustrationProps): ReactElement {
   const { t } = useTranslation();
   const equipmentHeightText = useEquipmentHeightText(protocol);
+  const { jumpCount, durationSec } = protocol;
   const setLengthText =
-    protocol.jumpCount === null
-      ? t('protocols.seconds', { seconds: protocol.durationSec })
-      : t('protocols.repetitions', { count: protocol.jumpCount });
+    durationSec === null ? `×${jumpCount}` : t('protocols.seconds', { seconds: durationSec });
   const Scene = SCENES[getProtocolKind(protocol)];
   return (
     <View aria-hidden className={className}>

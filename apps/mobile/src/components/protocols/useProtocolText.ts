@@ -18,7 +18,7 @@ type ProtocolText = {
 
 function formatSetLength(t: TFunction, { jumpCount, durationSec }: Protocol): string {
   return jumpCount === null
-    ? t('protocols.seconds', { seconds: durationSec })
+    ? t('protocols.seconds', { seconds: durationSec ?? 0 })
     : t('common.jumpCount', { count: jumpCount });
 }
 
