@@ -1,1 +1,47 @@
-export const charts = {} as const;
+export const charts = {
+  metric: 'Metric',
+  protocol: 'Protocol',
+  allProtocols: 'All protocols',
+  allProtocolsHint: 'Joins different tests in one line',
+  aggregate: 'Each point shows',
+  aggregates: { best: 'Session best', mean: 'Session mean' },
+  aggregateHints: { best: 'The best jump of the session', mean: 'The mean of its counted jumps' },
+  periods: {
+    label: 'Period',
+    short: { '7d': '7 d', '30d': '30 d', '90d': '90 d', '1y': '1 y', all: 'All', custom: 'Custom' },
+    long: {
+      '7d': '7 days',
+      '30d': '30 days',
+      '90d': '90 days',
+      '1y': '1 year',
+      all: 'All dates',
+      custom: 'Custom dates',
+    },
+    bounds: { startMs: 'From', endMs: 'To' },
+    // A date-fns format pattern.
+    datePattern: 'MMM d, yyyy',
+  },
+  // date-fns format patterns.
+  axisPatterns: { hour: 'MMM d, h:mm a', day: 'MMM d', month: 'MMM yyyy' },
+  latest: 'Latest',
+  change: '{{change}} since {{date}}',
+  noChange: 'No change since {{date}}',
+  best: 'Best',
+  mean: 'Mean',
+  sessions: 'Sessions',
+  allTimeBest: 'All-time best',
+  textAlternative_one: '{{metric}} chart, {{count}} session: {{lastValue}} on {{lastDate}}',
+  textAlternative_other:
+    '{{metric}} chart, {{count}} sessions: from {{firstValue}} on {{firstDate}} to {{lastValue}} on {{lastDate}}',
+  showValues: 'Show as a list',
+  empty: {
+    period: 'No jumps in this period',
+    periodHint: 'The latest result is from {{date}}.',
+    showAll: 'Show all dates',
+    untestedHint: 'The chart starts with this athlete’s first session.',
+    metric: 'Not measured in this test',
+    metricHint: 'RSI and time on ground come from rebounds, such as depth jumps and hurdle hops.',
+    showHeight: 'Show height',
+  },
+  missingAthlete: 'This athlete was deleted',
+} as const;

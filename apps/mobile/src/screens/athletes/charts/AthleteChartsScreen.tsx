@@ -1,0 +1,62 @@
+import { IconButton, Screen, Spinner, StatusView } from '@airmark/ui';
+import Share from 'lucide-react-native/icons/share';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { loadAthleteResults } from '@/application/history/resultQueries';
+import { NavigationBar } from '@/components/NavigationBar';
+import type { LocalDatabase } from '@/data/local/localDatabase';
+import { formatAthleteName } from '@/domain/rosters/athleteName';
+import { useDeferredQuery } from '@/hooks/useDeferredQuery';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+import { AthleteCharts } from './components/AthleteCharts';
+
+export function AthleteChartsScreen({
+  navigation,
+  route,
+}: ScreenProps<'AthleteCharts'>): ReactElement {
+  const { athleteId } = route.params;
+  const { t } = useTranslation();
+  const athlete = useLocalQuery(
+    useCallback((database: LocalDatabase) => database.athletes.get(athleteId), [athleteId]),
+  );
+  const results = useDeferredQuery(
+    useCallback((database: LocalDatabase) => loadAthleteResults(database, athleteId), [athleteId]),
+  );
+
+  if (athlete === undefined) {
+    return (
+      <Screen header={<NavigationBar />}>
+        <StatusView icon={UserX} tone="neutral" title={t('charts.missingAthlete')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={
+        <NavigationBar
+          title={formatAthleteName(athlete)}
+          actions={
+            <IconButton
+              icon={Share}
+              label={t('csvExport.title')}
+              onPress={() => navigation.navigate('Export', { scope: 'athlete', id: athleteId })}
+            />
+          }
+        />
+      }
+    >
+      {results === undefined ? (
+        <View className="flex-1 justify-center">
+          <Spinner />
+        </View>
+      ) : (
+        <AthleteCharts athleteId={athleteId} results={results} />
+      )}
+    </Screen>
+  );
+}

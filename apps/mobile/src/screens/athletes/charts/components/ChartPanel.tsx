@@ -1,0 +1,52 @@
+import { Statistic, Text } from '@airmark/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ChartSeries } from '@/domain/charts/chartSeries';
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { useMetricFormat } from '@/hooks/useMetricFormat';
+
+import { ChangeBadge } from './ChangeBadge';
+import { TrendChart } from './TrendChart';
+
+type ChartPanelProps = { series: ChartSeries };
+
+function AllTimeBestLegend({
+  series: { metric, points, allTimeBest },
+}: ChartPanelProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatText } = useMetricFormat();
+  const { formatDate } = useDateLabels();
+  if (allTimeBest === null) return null;
+
+  const isPlotted = points.some(point => point.sessionId === allTimeBest.sessionId);
+  const label = t(allTimeBest.isPersonalBest ? 'metrics.personalBest' : 'charts.allTimeBest');
+  return (
+    <View className="flex-row items-center justify-center gap-2">
+      {isPlotted && <View className="size-3 rounded-full border-2 border-foreground bg-gold" />}
+      <Text variant="caption" color="muted" className="shrink">
+        {`${label} ${formatText(metric, allTimeBest.value)} · ${formatDate(allTimeBest.timeMs, 'day')}`}
+      </Text>
+    </View>
+  );
+}
+
+export function ChartPanel({ series }: ChartPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatParts } = useMetricFormat();
+  return (
+    <>
+      <View className="flex-row flex-wrap items-end gap-2">
+        <Statistic
+          label={t('charts.latest')}
+          size="large"
+          {...formatParts(series.metric, series.lastPoint.value)}
+        />
+        {series.points.length > 1 && <ChangeBadge series={series} />}
+      </View>
+      <TrendChart series={series} />
+      <AllTimeBestLegend series={series} />
+    </>
+  );
+}
