@@ -19,16 +19,20 @@ export type LineResult = { athlete: AthleteIdentity } | { reason: LineErrorReaso
 const MAX_LINE_LENGTH = 500;
 
 const LETTER_PATTERN = /\p{L}/u;
-const NON_NAME_SYMBOL_PATTERN = /[@#:;=/\\|<>()[\]{}!?\ufffd]/;
+const NON_NAME_SYMBOL_PATTERN = /[@#:;=/\\|<>()[\]{}!?*\ufffd]|,\S/;
 const LIST_MARKER_PATTERN = /^(\(?\d+[.)](?!\d)\)?|[-–—*•◦▪●○■□·‣✓✔☐☑]|\[[ x]?\]) ?/;
 const QUOTED_PATTERN = /^["“„«]([^"“”«»]*)["“”»]$|^['‘](.*)['’]$/;
 const DOUBLE_QUOTE_PATTERN = /["“”„]/g;
+// The quote in O"Neil is a mistyped apostrophe.
+const QUOTE_INSIDE_WORD_PATTERN = /[a-z]"[a-z]/gi;
 
 const BIB_PATTERNS = [
   // "#14 Maya Okafor", "No. 14 Maya Okafor"
   /^(?:# ?|(?:no|nr|bib)\.? ?(?=\d))([a-z\d]+)(?:[ ,.:–—-]+|$)/i,
   // "14 Maya Okafor", "A14 - Maya Okafor"
   /^([A-Z]?\d+[A-Z]?)[ ,:–—-]+/,
+  // "14Maya Okafor", as copied from a web page
+  /^(\d+)(?=[A-Z][a-z])/,
   // "Maya Okafor #14", "Maya Okafor, no. 14"
   /[ ,:–—-]+(?:# ?|(?:no|nr|bib)\.? ?(?=\d))([a-z\d]+)$/i,
   // "Maya Okafor (14)"
@@ -39,6 +43,12 @@ const BIB_PATTERNS = [
 
 export function hasLetter(text: string): boolean {
   return LETTER_PATTERN.test(text);
+}
+
+export function hasUnpairedQuote(text: string): boolean {
+  const quoteCount =
+    text.replace(QUOTE_INSIDE_WORD_PATTERN, '').match(DOUBLE_QUOTE_PATTERN)?.length ?? 0;
+  return quoteCount % 2 === 1;
 }
 
 function removeQuotes(text: string): string {
@@ -65,9 +75,8 @@ function exceedsLength(text: string, maxLength: number): boolean {
 /** Accepts an athlete whose name has only name-like words and whose fields are within the limits. */
 export function validateParsedAthlete(athlete: AthleteIdentity): LineResult {
   const fullName = formatAthleteName(athlete);
-  const quoteCount = fullName.match(DOUBLE_QUOTE_PATTERN)?.length ?? 0;
   if (!hasLetter(fullName)) return { reason: 'missingName' };
-  if (quoteCount % 2 === 1) return { reason: 'unclosedQuote' };
+  if (hasUnpairedQuote(fullName)) return { reason: 'unclosedQuote' };
   if (NON_NAME_SYMBOL_PATTERN.test(fullName) || !fullName.split(' ').every(hasLetter)) {
     return { reason: 'unexpectedText' };
   }

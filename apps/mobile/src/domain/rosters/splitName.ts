@@ -49,15 +49,19 @@ function splitWords(words: string[], order: NameOrder): NameParts {
  */
 export function splitName(fullName: string, order: NameOrder): NameParts | null {
   const segments = fullName.split(/[,，،]/).map(segment => segment.split(' ').filter(Boolean));
-  const suffixes = segments.flat().filter(isNameSuffix);
+  const allWords = segments.flat();
+  // In "JR Smith", the capitals are a first name.
+  const suffixes = allWords.filter(
+    word => isNameSuffix(word) && (word !== 'JR' || allWords.length > 2),
+  );
   const [words = [], wordsAfterComma, ...extraSegments] = segments
-    .map(segment => segment.filter(word => !isNameSuffix(word)))
+    .map(segment => segment.filter(word => !suffixes.includes(word)))
     .filter(segment => segment.length > 0);
   if (extraSegments.length > 0) return null;
 
   const { firstName, lastName } = wordsAfterComma
     ? assignNames(wordsAfterComma.join(' '), words.join(' '), order)
     : splitWords(words, order);
-  if (lastName === '') return { firstName: segments.flat().join(' '), lastName };
+  if (lastName === '') return { firstName: allWords.join(' '), lastName };
   return { firstName, lastName: [lastName, ...suffixes].join(' ') };
 }

@@ -1,8 +1,35 @@
 import { MAX_BIB_LENGTH, MAX_NAME_LENGTH } from '@/domain/records/limits';
 
 export const athletes = {
+  add: 'Add athlete',
+  edit: 'Edit athlete',
+  editNamed: 'Edit {{name}}',
+  deleteNamed: 'Delete {{name}}',
+  bibLabel: 'bib {{bib}}',
+  form: {
+    newTitle: 'New athlete',
+    firstName: 'First name',
+    lastName: 'Last name',
+    bib: 'Bib number',
+    birthDate: 'Date of birth',
+    birthDatePattern: 'MMM d, yyyy',
+    clear: 'Clear',
+    clearBirthDate: 'Clear date of birth',
+    sex: 'Sex',
+    sexes: { none: 'Not set', F: 'Female', M: 'Male', X: 'Other' },
+    mass: 'Body mass (kg)',
+    notes: 'Notes',
+    notesPlaceholder: 'Position, injuries, anything to remember',
+    optional: 'Optional',
+    save: 'Save athlete',
+    added: '{{name}} added',
+  },
   errors: {
     tooLong: 'Use {{max, number}} characters or fewer.',
+    nameRequired: 'Enter a first or last name.',
+    massInvalid: 'Enter {{min}} to {{max}} kg.',
+    birthDateInvalid: 'Check the year of birth.',
+    birthDateInFuture: 'A date of birth can’t be in the future.',
   },
   lineErrors: {
     missingName: 'A name is missing.',
@@ -12,5 +39,6 @@ export const athletes = {
     bibTooLong: `A bib can have up to ${MAX_BIB_LENGTH} characters.`,
     unclosedQuote: 'A quotation mark isn’t closed.',
     extraCells: 'This has more columns than the header.',
+    tooManyLines: 'The list is too long.',
   },
 } as const;

@@ -1,0 +1,92 @@
+import { groupByKey } from '@/domain/history/groupByKey';
+
+import { isNameSuffix } from '../splitName';
+import type { ColumnLayout } from './columnLayout';
+import { classifyCell, inferLayouts } from './inferLayouts';
+import { parseHeader } from './parseHeader';
+import { isCsvRow, type PastedRow } from './splitRows';
+
+/** A `written` row is a name as people write it, and a `table` row has spreadsheet columns. */
+export type ClassifiedRow = PastedRow &
+  ({ kind: 'title' | 'written' } | { kind: 'table'; layout: ColumnLayout; headerCells: string[] });
+
+const MAX_TITLE_ROW_COUNT = 5;
+const TITLE_PATTERN =
+  /:$|(^| )(athletes|lineup|name|players|report|roster|season|squad|team|totals?|varsity)([ :]|$)/i;
+
+function isTitle(row: PastedRow): boolean {
+  const [cell = '', ...otherCells] = row.cells.filter(Boolean);
+  return otherCells.length === 0 && TITLE_PATTERN.test(cell);
+}
+
+/** Removes each header, and gives its layout to the rows below it that have the same delimiter. */
+function applyHeaders(rows: PastedRow[]): ClassifiedRow[] {
+  const layouts = rows.map(row => parseHeader(row.cells));
+  const firstHeaderIndex = layouts.findIndex(layout => layout !== null);
+  const titleRowCount = firstHeaderIndex <= MAX_TITLE_ROW_COUNT ? firstHeaderIndex : 0;
+  const classifiedRows: ClassifiedRow[] = [];
+  let header: (PastedRow & { layout: ColumnLayout }) | undefined;
+
+  for (const [index, row] of rows.entries()) {
+    const layout = layouts[index];
+    if (layout) {
+      header = { ...row, layout };
+    } else if (index < titleRowCount || isTitle(row)) {
+      classifiedRows.push({ ...row, kind: 'title' });
+    } else if (row.delimiter !== null && row.delimiter === header?.delimiter) {
+      classifiedRows.push({
+        ...row,
+        kind: 'table',
+        layout: header.layout,
+        headerCells: header.cells,
+      });
+    } else {
+      classifiedRows.push({ ...row, kind: 'written' });
+    }
+  }
+  return classifiedRows;
+}
+
+/** Tells "Maya,Okafor" in a CSV file from "Okafor, Maya" and "Reed, Sam, Jr.". */
+function hasColumns(row: ClassifiedRow, isCsv: boolean): boolean {
+  const cells = row.cells.filter(Boolean);
+  if (row.kind !== 'written' || row.hasUnclosedQuote || cells.length < 2) return false;
+  if (row.delimiter !== ',' || (isCsv && isCsvRow(row))) return true;
+  return (
+    cells.length > 2 &&
+    !cells.some(isNameSuffix) &&
+    cells.some(cell => classifyCell(cell) !== 'name')
+  );
+}
+
+/** "Okafor, Maya, 14" starts with the last name, as "Okafor, Maya" does. */
+function orderNameColumns(row: PastedRow, layout: ColumnLayout): ColumnLayout {
+  const startsWithLastName = row.delimiter === ',' && !isCsvRow(row);
+  return startsWithLastName
+    ? { ...layout, firstName: layout.lastName, lastName: layout.firstName }
+    : layout;
+}
+
+function applyInferredLayouts(rows: ClassifiedRow[]): ClassifiedRow[] {
+  const isCsv = rows.filter(isCsvRow).length > Math.max(1, rows.length / 2);
+  const tables = groupByKey(
+    rows.filter(row => hasColumns(row, isCsv)),
+    row => row.delimiter ?? '',
+  );
+  const layoutsByRow = new Map<ClassifiedRow, ColumnLayout | undefined>();
+  for (const tableRows of tables) {
+    const layouts = inferLayouts(tableRows.map(row => row.cells));
+    tableRows.forEach((row, index) => layoutsByRow.set(row, layouts[index]));
+  }
+  return rows.map(row => {
+    const layout = layoutsByRow.get(row);
+    return layout
+      ? { ...row, kind: 'table', layout: orderNameColumns(row, layout), headerCells: [] }
+      : row;
+  });
+}
+
+/** Decides how each row is read. Header rows are not returned. */
+export function classifyRows(rows: PastedRow[]): ClassifiedRow[] {
+  return applyInferredLayouts(applyHeaders(rows));
+}

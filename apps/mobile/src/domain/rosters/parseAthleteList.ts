@@ -1,0 +1,72 @@
+import { classifyRows, type ClassifiedRow } from './athlete-list/classifyRows';
+import { parseCells } from './athlete-list/columnLayout';
+import { findLineOverLimit, listLines, type PastedLine } from './athlete-list/pastedLines';
+import { splitRows } from './athlete-list/splitRows';
+import type { AthleteIdentity } from './athleteName';
+import { parseAthleteLine, type LineErrorReason, type LineResult } from './parseAthleteLine';
+import type { NameOrder } from './splitName';
+
+export type LineError = PastedLine & { reason: LineErrorReason | 'tooManyLines' };
+
+/** `header` is empty for a column that has none; `sample` is one of its cells. */
+export type IgnoredColumn = { columnNumber: number; header: string; sample: string };
+
+export type AthleteList = {
+  athletes: (AthleteIdentity & { lineNumber: number })[];
+  errors: LineError[];
+  /** Lines that name the list or a part of it, such as "Varsity roster". */
+  titles: PastedLine[];
+  ignoredColumns: IgnoredColumn[];
+};
+
+function parseRow(row: ClassifiedRow, nameOrder: NameOrder): LineResult {
+  if (row.hasUnclosedQuote) return { reason: 'unclosedQuote' };
+  if (row.kind !== 'table')
+    return parseAthleteLine(row.cells.filter(Boolean).join(', '), nameOrder);
+  // An unquoted delimiter inside a cell shifts every later cell to the wrong column.
+  const hasExtraCells =
+    row.headerCells.length > 0 && row.cells.slice(row.headerCells.length).some(Boolean);
+  return hasExtraCells ? { reason: 'extraCells' } : parseCells(row.cells, row.layout, nameOrder);
+}
+
+function listIgnoredColumns(rows: ClassifiedRow[]): IgnoredColumn[] {
+  const columns = new Map<string | number, IgnoredColumn>();
+  for (const row of rows) {
+    if (row.kind !== 'table') continue;
+    const usedIndexes = Object.values(row.layout);
+    for (const [index, sample] of row.cells.entries()) {
+      const header = row.headerCells[index] ?? '';
+      const key = header || index;
+      if (usedIndexes.includes(index) || columns.has(key) || (!header && !sample)) continue;
+      columns.set(key, { columnNumber: index + 1, header, sample });
+    }
+  }
+  return [...columns.values()];
+}
+
+/**
+ * Reads pasted names or spreadsheet rows. Every row that is neither blank nor a header ends up in
+ * `athletes`, `errors` or `titles`. `lastFirst` reverses the order in which names are read.
+ */
+export function parseAthleteList(text: string, nameOrder: NameOrder = 'firstLast'): AthleteList {
+  const list: AthleteList = { athletes: [], errors: [], titles: [], ignoredColumns: [] };
+  const lineOverLimit = findLineOverLimit(text);
+  if (lineOverLimit) return { ...list, errors: [{ ...lineOverLimit, reason: 'tooManyLines' }] };
+
+  const athleteRows: ClassifiedRow[] = [];
+  for (const row of classifyRows(splitRows(listLines(text)))) {
+    const line = { lineNumber: row.lineNumber, text: row.text };
+    if (row.kind === 'title') {
+      list.titles.push(line);
+      continue;
+    }
+    const result = parseRow(row, nameOrder);
+    if ('reason' in result) {
+      list.errors.push({ ...line, reason: result.reason });
+    } else {
+      list.athletes.push({ ...result.athlete, lineNumber: row.lineNumber });
+      athleteRows.push(row);
+    }
+  }
+  return { ...list, ignoredColumns: listIgnoredColumns(athleteRows) };
+}

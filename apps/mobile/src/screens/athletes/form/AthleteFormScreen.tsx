@@ -1,0 +1,45 @@
+import UserX from 'lucide-react-native/icons/user-x';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
+import { MissingRosterScreen } from '@/components/rosters/MissingRosterScreen';
+import type { LocalDatabase } from '@/data/local/localDatabase';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+import { AthleteForm } from './components/AthleteForm';
+
+export function AthleteFormScreen({ navigation, route }: ScreenProps<'AthleteForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { rosterId, athleteId } = route.params;
+  const [isDeleted, setIsDeleted] = useState(false);
+  const { roster, athlete } = useLocalQuery(
+    useCallback(
+      (database: LocalDatabase) => ({
+        roster: database.rosters.get(rosterId),
+        athlete: athleteId === undefined ? undefined : database.athletes.get(athleteId),
+      }),
+      [rosterId, athleteId],
+    ),
+  );
+
+  // An effect runs after the form has unmounted, so its exit guard does not ask about edits.
+  useEffect(() => {
+    if (!isDeleted) return;
+    const previousRoute = navigation.getState().routes.at(-2);
+    navigation.pop(previousRoute?.name === 'AthleteDetail' ? 2 : 1);
+  }, [isDeleted, navigation]);
+
+  if (roster === undefined) return <MissingRosterScreen />;
+  if (athleteId !== undefined && athlete === undefined) {
+    return (
+      <MissingRecordScreen
+        icon={UserX}
+        title={t('history.athlete.missingTitle')}
+        message={t('history.athlete.missingMessage')}
+      />
+    );
+  }
+  return <AthleteForm rosterId={rosterId} athlete={athlete} onDeleted={() => setIsDeleted(true)} />;
+}

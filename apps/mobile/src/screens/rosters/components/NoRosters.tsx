@@ -1,0 +1,44 @@
+import { Button, StatusView } from '@airmark/ui';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { FirstSyncBanner } from './FirstSyncBanner';
+
+type NoRostersProps = { onCreate: () => void };
+
+/** During a first sync the account's rosters may still arrive, so this shows its progress. */
+export function NoRosters({ onCreate }: NoRostersProps): ReactElement {
+  const { t } = useTranslation();
+  const { isFirstSync, state, progress } = useSyncStatus();
+
+  if (isFirstSync && state === 'syncing') {
+    const count = progress?.pulledCount ?? 0;
+    return (
+      <StatusView
+        isPulsing
+        icon={CloudDownload}
+        title={t('rosters.firstSync.title')}
+        message={
+          count === 0 ? t('rosters.firstSync.starting') : t('rosters.firstSync.progress', { count })
+        }
+      />
+    );
+  }
+  return (
+    <>
+      <FirstSyncBanner />
+      <StatusView
+        icon={Users}
+        title={t('rosters.empty.title')}
+        message={t('rosters.empty.message')}
+      >
+        <Button icon={Plus} label={t('rosters.create')} onPress={onCreate} />
+      </StatusView>
+    </>
+  );
+}

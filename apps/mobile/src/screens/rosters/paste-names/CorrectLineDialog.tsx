@@ -1,0 +1,100 @@
+import { Button, Dialog } from '@airmark/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BIB_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/athletes/athleteInputProps';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { createIdentitySchema, toIdentityFormValues } from '@/domain/rosters/athleteForm';
+import type { LineCorrection, PreviewRow } from '@/domain/rosters/importPreview';
+import { useAthleteFormMessages } from '@/hooks/useAthleteFormMessages';
+
+import { formatExcerpt } from './formatExcerpt';
+
+type CorrectLineDialogProps = {
+  row: PreviewRow;
+  onCorrect: (correction: LineCorrection) => void;
+  onCancel: () => void;
+};
+
+export function CorrectLineDialog({
+  row,
+  onCorrect,
+  onCancel,
+}: CorrectLineDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const messages = useAthleteFormMessages();
+  const { control, handleSubmit, getValues, setValue } = useForm({
+    defaultValues: toIdentityFormValues('athlete' in row ? row.athlete : undefined),
+    resolver: zodResolver(createIdentitySchema(messages)),
+  });
+
+  function describeRow(): string | undefined {
+    if (row.kind === 'included') return undefined;
+    if (row.kind === 'skipped') return t(`rosters.correction.skipped.${row.reason}`);
+    return t('rosters.correction.originalText', { text: formatExcerpt(row.text) });
+  }
+
+  function swapNames(): void {
+    const { firstName, lastName } = getValues();
+    setValue('firstName', lastName);
+    setValue('lastName', firstName);
+  }
+
+  return (
+    <Dialog
+      title={t('rosters.preview.line', { lineNumber: row.lineNumber })}
+      message={describeRow()}
+      confirmAction={{
+        label: t(row.kind === 'included' ? 'common.save' : 'rosters.correction.include'),
+        onPress: () => void handleSubmit(athlete => onCorrect(athlete))(),
+      }}
+      onCancel={onCancel}
+    >
+      <FormTextField
+        {...NAME_INPUT_PROPS}
+        control={control}
+        name="firstName"
+        label={t('athletes.form.firstName')}
+      />
+      <FormTextField
+        {...NAME_INPUT_PROPS}
+        control={control}
+        name="lastName"
+        label={t('athletes.form.lastName')}
+        labelAction={
+          <Button
+            variant="link"
+            size="small"
+            icon={ArrowUpDown}
+            label={t('rosters.correction.swap')}
+            accessibilityLabel={t('rosters.correction.swapLabel')}
+            onPress={swapNames}
+          />
+        }
+      />
+      <View className="flex-row items-end gap-3">
+        <FormTextField
+          {...BIB_INPUT_PROPS}
+          control={control}
+          name="bib"
+          label={t('athletes.form.bib')}
+          placeholder={t('athletes.form.optional')}
+          className="flex-1"
+        />
+        {(row.kind === 'included' || row.kind === 'unreadable') && (
+          <Button
+            variant="link"
+            size="medium"
+            label={t('rosters.correction.exclude')}
+            onPress={() => onCorrect(null)}
+            className="flex-1"
+          />
+        )}
+      </View>
+    </Dialog>
+  );
+}
