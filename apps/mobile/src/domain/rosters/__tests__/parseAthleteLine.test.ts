@@ -1,0 +1,106 @@
+import { parseAthleteLine } from '../parseAthleteLine';
+import type { NameOrder } from '../splitName';
+import { formatIdentity } from './identities';
+
+function describeLine(text: string, nameOrder?: NameOrder) {
+  const result = parseAthleteLine(text, nameOrder);
+  return 'reason' in result ? result.reason : formatIdentity(result.athlete);
+}
+
+describe('parseAthleteLine', () => {
+  it.each([
+    ['Maya Okafor', 'Maya|Okafor|'],
+    ['Okafor, Maya', 'Maya|Okafor|'],
+    ['Okafor,Maya', 'Maya|Okafor|'],
+    ['Anouk van der Berg', 'Anouk|van der Berg|'],
+    ['Lucía De La Cruz', 'Lucía|De La Cruz|'],
+    ['Van Morrison', 'Van|Morrison|'],
+    ['Linh Le', 'Linh|Le|'],
+    ['Mary Kate O’Neill', 'Mary Kate|O’Neill|'],
+    ['Robert "Bobby" Smith', 'Robert "Bobby"|Smith|'],
+    ['JR Smith', 'JR|Smith|'],
+    ['Pelé', 'Pelé||'],
+    ['Neymar Jr.', 'Neymar Jr.||'],
+    ['Елена Петрова', 'Елена|Петрова|'],
+    ['محمد صلاح', 'محمد|صلاح|'],
+    ['张梅', '张梅||'],
+  ])('splits the name %j', (text, expected) => {
+    expect(describeLine(text)).toBe(expected);
+  });
+
+  it.each(['Sam Reed Jr.', 'Sam Reed, Jr.', 'Reed, Sam, Jr.', 'Reed Jr., Sam', 'Reed, Sam Jr.'])(
+    'adds the suffix of %j to the last name',
+    text => {
+      expect(describeLine(text)).toBe('Sam|Reed Jr.|');
+    },
+  );
+
+  it.each([
+    '14 Maya Okafor',
+    '#14 Maya Okafor',
+    'No. 14 Maya Okafor',
+    '14 - Maya Okafor',
+    '14Maya Okafor',
+    '14 Okafor, Maya',
+    '3. #14 Maya Okafor',
+    'Maya Okafor 14',
+    'Maya Okafor #14',
+    'Maya Okafor (14)',
+    'Maya Okafor – 14',
+    'Okafor, Maya, 14',
+  ])('reads the bib of %j', text => {
+    expect(describeLine(text)).toBe('Maya|Okafor|14');
+  });
+
+  it('keeps the leading zero of a bib', () => {
+    expect(describeLine('02 Maya Okafor')).toBe('Maya|Okafor|02');
+  });
+
+  it.each([
+    '1. Maya Okafor',
+    '1.Maya Okafor',
+    '12) Maya Okafor',
+    '(3) Maya Okafor',
+    '• Maya Okafor',
+    '- Maya Okafor',
+  ])('removes the list marker of %j', text => {
+    expect(describeLine(text)).toBe('Maya|Okafor|');
+  });
+
+  it.each([
+    '"Maya Okafor"',
+    '“Maya Okafor”',
+    "'Maya Okafor'",
+    '"Okafor, Maya"',
+    ' \u00a0Maya \u00a0Okafor\u200b ',
+  ])('removes the quotes and spaces around %j', text => {
+    expect(describeLine(text)).toBe('Maya|Okafor|');
+  });
+
+  it.each([
+    ['', 'missingName'],
+    ['#14', 'missingName'],
+    ['maya@example.com', 'unexpectedText'],
+    ['Maya Okafor (captain)', 'unexpectedText'],
+    ['Maya Okafor 2008', 'unexpectedText'],
+    ['14 Maya Okafor 66', 'unexpectedText'],
+    ['Maya Okafor, Sam Reed, Hana Ito', 'multipleNames'],
+    ['"Maya Okafor', 'unclosedQuote'],
+    ['#12345678901 Maya Okafor', 'bibTooLong'],
+    [`Maya ${'a'.repeat(61)}`, 'nameTooLong'],
+  ])('rejects %j as %s', (text, expected) => {
+    expect(describeLine(text)).toBe(expected);
+  });
+
+  it.each([
+    ['Okafor Maya', 'Maya|Okafor|'],
+    ['O’Neill Mary Kate', 'Mary Kate|O’Neill|'],
+    ['van der Berg Anouk', 'Anouk|van der Berg|'],
+    ['Le Linh', 'Linh|Le|'],
+    ['Reed Jr. Sam', 'Sam|Reed Jr.|'],
+    ['Maya, Okafor', 'Maya|Okafor|'],
+    ['Pelé', 'Pelé||'],
+  ])('splits %j in reverse order', (text, expected) => {
+    expect(describeLine(text, 'lastFirst')).toBe(expected);
+  });
+});
