@@ -27,15 +27,8 @@ export type PendingFlight = {
 
 export type CaptureNotice =
   | { kind: 'invalidContact'; reason: InvalidReason }
-  | {
-      kind:
-        | 'signalError'
-        | 'saveFailed'
-        | 'jumpAfterSet'
-        | 'jumpWhilePaused'
-        | 'athleteDeleted'
-        | 'emptySet';
-    };
+  | { kind: 'saveFailed' }
+  | { kind: 'signalError' | 'jumpAfterSet' | 'jumpWhilePaused' | 'athleteDeleted' | 'emptySet' };
 
 type SetProgress = {
   /** Set Summary is open. */

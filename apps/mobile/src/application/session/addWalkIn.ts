@@ -1,11 +1,15 @@
 import { listRosterAthletes } from '@/application/rosters/rosterQueries';
 import type { LocalDatabase } from '@/data/local/localDatabase';
-import type { Athlete } from '@/domain/records/records';
-import { formatAthleteName, type AthleteIdentity } from '@/domain/rosters/athleteName';
+import { listMatchingAthletes } from '@/domain/queue/walkIn';
+import type { Athlete, Session } from '@/domain/records/records';
+import type { AthleteIdentity } from '@/domain/rosters/athleteName';
 import { buildAthleteFields } from '@/domain/rosters/buildAthleteFields';
-import { foldText } from '@/domain/text/foldText';
 
-import type { SessionContext } from './SessionContext';
+function requireSession(database: LocalDatabase, sessionId: string): Session {
+  const session = database.sessions.get(sessionId);
+  if (!session) throw new Error(`No session has id ${sessionId}`);
+  return session;
+}
 
 /** The roster's athletes who were left out of the session. */
 export function listUnqueuedAthletes(database: LocalDatabase, sessionId: string): Athlete[] {
@@ -15,34 +19,21 @@ export function listUnqueuedAthletes(database: LocalDatabase, sessionId: string)
   return listRosterAthletes(database, session.rosterId).filter(({ id }) => !queuedIds.has(id));
 }
 
-/** The members of `athletes` that `identity` can mean. A different bib marks a namesake. */
-export function listMatchingAthletes(
-  athletes: readonly Athlete[],
-  identity: AthleteIdentity,
-): Athlete[] {
-  const foldedName = foldText(formatAthleteName(identity));
-  return athletes.filter(
-    athlete =>
-      foldText(formatAthleteName(athlete)) === foldedName &&
-      (identity.bib === null || identity.bib === athlete.bib),
-  );
+export function appendToQueue(database: LocalDatabase, sessionId: string, athleteId: string): void {
+  const { athleteIds } = requireSession(database, sessionId);
+  if (athleteIds.includes(athleteId)) return;
+  database.sessions.update(sessionId, { athleteIds: [...athleteIds, athleteId] });
 }
 
-/**
- * Appends an athlete to the queue, and to the roster unless they are on it.
- * Returns undefined if no session is open.
- */
+/** Appends an athlete to the queue, and adds them to the roster unless they are on it. */
 export function addWalkIn(
-  { database, store }: SessionContext,
+  database: LocalDatabase,
+  sessionId: string,
   identity: AthleteIdentity,
-): Athlete | undefined {
-  const { sessionId } = store.getState();
-  const session = sessionId === null ? undefined : database.sessions.get(sessionId);
-  if (!session) return undefined;
-
-  const athlete =
-    listMatchingAthletes(listUnqueuedAthletes(database, session.id), identity)[0] ??
-    database.athletes.create(buildAthleteFields(session.rosterId, identity));
-  database.sessions.update(session.id, { athleteIds: [...session.athleteIds, athlete.id] });
+): Athlete {
+  const { rosterId } = requireSession(database, sessionId);
+  const [rosterAthlete] = listMatchingAthletes(listUnqueuedAthletes(database, sessionId), identity);
+  const athlete = rosterAthlete ?? database.athletes.create(buildAthleteFields(rosterId, identity));
+  appendToQueue(database, sessionId, athlete.id);
   return athlete;
 }

@@ -5,6 +5,9 @@ import type { Target } from '@/domain/records/records';
 /** A target without its session, as Session Setup holds it. */
 export type TargetRule = Pick<Target, 'athleteId' | 'metric' | 'comparator' | 'value'>;
 
+/** A session has at most one target per scope. A null `athleteId` stands for everyone. */
+export type TargetScope = Pick<Target, 'athleteId' | 'metric'>;
+
 export type TargetStatus = 'met' | 'missed';
 
 type TargetResult = {
@@ -13,8 +16,7 @@ type TargetResult = {
   displayDifference: number;
 };
 
-/** A session has at most one target per scope: an athlete (or everyone) and a metric. */
-export function hasSameScope(first: TargetRule, second: TargetRule): boolean {
+export function hasSameScope(first: TargetScope, second: TargetScope): boolean {
   return first.athleteId === second.athleteId && first.metric === second.metric;
 }
 

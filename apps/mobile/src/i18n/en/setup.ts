@@ -1,1 +1,42 @@
-export const setup = {} as const;
+export const setup = {
+  title: 'New session',
+  roster: 'Roster',
+  protocol: 'Protocol',
+  chooseProtocol: 'Choose a protocol',
+  targets: {
+    none: 'No targets',
+    optional: 'Targets are optional',
+    personalOnly_one: '{{count, number}} personal target',
+    personalOnly_other: '{{count, number}} personal targets',
+    shared_one: 'Target for everyone',
+    shared_other: 'Targets for everyone',
+    withPersonal: '{{shared}} · {{personalCount, number}} personal',
+  },
+  order: 'Jump order · {{selectedCount, number}} of {{athleteCount, number}}',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  personalTarget: 'Personal target for {{name}}',
+  move: { first: 'Move to the top', up: 'Move up', down: 'Move down', last: 'Move to the end' },
+  matConnected: '{{name}} connected',
+  matConnecting: 'Connecting to {{name}}',
+  matRequired: 'A session needs a connected mat',
+  connectMat: 'Connect a mat',
+  start_one: 'Start with {{count, number}} athlete',
+  start_other: 'Start with {{count, number}} athletes',
+  noSelection: 'Select an athlete',
+  noRoster: {
+    title: 'Who is jumping?',
+    message: 'Create a roster and add your athletes. Then you come straight back here.',
+    action: 'New roster',
+  },
+  noAthletes: {
+    title: 'No athletes on this roster',
+    message: 'Add them, and you come straight back here.',
+    action: 'Add athletes',
+  },
+  alreadyOpen: {
+    title: 'A session is still open',
+    message: 'End it before you start a new one.',
+    action: 'Go to the session',
+  },
+} as const;

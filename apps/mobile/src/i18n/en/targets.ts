@@ -1,1 +1,26 @@
-export const targets = {} as const;
+export const targets = {
+  title: 'Targets',
+  subtitle: 'A personal target replaces the shared one.',
+  add: 'Add target',
+  edit: 'Edit target',
+  save: 'Save target',
+  remove: 'Remove target',
+  everyone: 'Everyone',
+  condition: { gte: '{{value}} or more', lte: '{{value}} or less' },
+  description: '{{metric}} {{condition}}',
+  status: { met: 'Target met', missed: 'Target missed' },
+  missedBy: { gte: '{{difference}} under target', lte: '{{difference}} over target' },
+  noValue: 'Not measured on this jump',
+  empty: { title: 'No targets', message: 'Add one to see green or red after every jump.' },
+  form: {
+    athlete: 'For',
+    chooseAthlete: 'Who is it for?',
+    metric: 'Metric',
+    comparator: 'Met when the jump is',
+    comparators: { gte: 'At least', lte: 'At most' },
+    value: 'Target value',
+    replaces: 'This replaces {{condition}}.',
+    notPositive: 'Enter a number above 0.',
+    outOfRange: 'Enter a number from {{min, number}} to {{max, number}}{{unit}}.',
+  },
+} as const;

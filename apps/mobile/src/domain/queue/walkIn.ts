@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { formatAthleteName, type AthleteIdentity } from '@/domain/rosters/athleteName';
+import { parseAthleteLine, type LineErrorReason } from '@/domain/rosters/parseAthleteLine';
+import { foldText } from '@/domain/text/foldText';
+
+type WalkInError = LineErrorReason | 'alreadyQueued' | 'ambiguous';
+
+type WalkInFormOptions = {
+  queuedAthletes: readonly AthleteIdentity[];
+  unqueuedAthletes: readonly AthleteIdentity[];
+  formatError: (error: WalkInError) => string;
+};
+
+/** The members of `athletes` that `identity` can mean. A different bib marks a namesake. */
+export function listMatchingAthletes<T extends AthleteIdentity>(
+  athletes: readonly T[],
+  identity: AthleteIdentity,
+): T[] {
+  const foldedName = foldText(formatAthleteName(identity));
+  return athletes.filter(
+    athlete =>
+      (identity.bib === null || identity.bib === athlete.bib) &&
+      foldText(formatAthleteName(athlete)) === foldedName,
+  );
+}
+
+export function createWalkInFormSchema({
+  queuedAthletes,
+  unqueuedAthletes,
+  formatError,
+}: WalkInFormOptions): z.ZodType<AthleteIdentity, { name: string }> {
+  return z.object({ name: z.string() }).transform(({ name }, context) => {
+    function rejectName(error: WalkInError): never {
+      context.addIssue({ code: 'custom', path: ['name'], message: formatError(error) });
+      return z.NEVER;
+    }
+
+    const line = parseAthleteLine(name);
+    if ('reason' in line) return rejectName(line.reason);
+    const { athlete } = line;
+    if (listMatchingAthletes(queuedAthletes, athlete).length > 0)
+      return rejectName('alreadyQueued');
+    if (listMatchingAthletes(unqueuedAthletes, athlete).length > 1) return rejectName('ambiguous');
+    return athlete;
+  });
+}

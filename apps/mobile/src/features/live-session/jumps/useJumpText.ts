@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { joinCaption, joinLabel } from '@/components/results/joinText';
+import { getMetricValue, type JumpMeasurements, type Metric } from '@/domain/metrics/metric';
+import { getPrimaryMetric, type Protocol } from '@/domain/protocols/protocol';
+import type { TargetStatus } from '@/domain/targets/targets';
+import { useMetricFormat, type MetricFormat } from '@/hooks/useMetricFormat';
+
+const MAX_ROW_DETAIL_COUNT = 2;
+
+export type JumpMarks = {
+  targetStatus: TargetStatus | null;
+  isPersonalBest: boolean;
+  isExcluded: boolean;
+};
+
+type JumpText = {
+  primary: ReturnType<MetricFormat['formatParts']>;
+  /** The next metrics, for a row: "29.2 cm · 212 ms". */
+  details: string;
+  /** Every metric and mark, for screen readers. */
+  description: string;
+};
+
+/** The metric to show largest. A standing start has no RSI or ground time, so it shows height. */
+export function getHeadlineMetric(jump: JumpMeasurements, protocol: Protocol): Metric {
+  const metric = getPrimaryMetric(protocol);
+  return getMetricValue(jump, metric) === null ? 'height' : metric;
+}
+
+export function useJumpText(
+  jump: JumpMeasurements,
+  protocol: Protocol,
+  marks?: JumpMarks,
+): JumpText {
+  const { t } = useTranslation();
+  const { formatParts, formatText } = useMetricFormat();
+  const primaryMetric = getPrimaryMetric(protocol);
+  const measuredMetrics = [
+    ...new Set([getHeadlineMetric(jump, protocol), ...protocol.metrics]),
+  ].filter(metric => getMetricValue(jump, metric) !== null);
+  const formatValue = (metric: Metric): string => formatText(metric, getMetricValue(jump, metric));
+  const detailMetrics = measuredMetrics.filter(metric => metric !== primaryMetric);
+  const descriptionParts = [
+    ...measuredMetrics.map(metric => `${t(`metrics.name.${metric}`)} ${formatValue(metric)}`),
+    marks?.targetStatus && t(`targets.status.${marks.targetStatus}`),
+    marks?.isPersonalBest && t('metrics.personalBest'),
+    marks?.isExcluded && t('live.jumps.excluded'),
+  ];
+  return {
+    primary: formatParts(primaryMetric, getMetricValue(jump, primaryMetric)),
+    details: joinCaption(detailMetrics.slice(0, MAX_ROW_DETAIL_COUNT).map(formatValue)),
+    description: joinLabel(descriptionParts),
+  };
+}

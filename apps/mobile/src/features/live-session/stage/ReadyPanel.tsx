@@ -1,0 +1,59 @@
+import { StatusDot, Text } from '@airmark/ui';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProtocolIllustration } from '@/components/protocols/ProtocolIllustration';
+import { useProtocolText } from '@/components/protocols/useProtocolText';
+import type { Protocol } from '@/domain/protocols/protocol';
+import { useLiveSessionState } from '@/hooks/useLiveSessionState';
+
+import { useLiveLayout } from '../useLiveLayout';
+
+const ILLUSTRATION_CLASS_NAMES = {
+  compact: 'max-h-40 w-full flex-1',
+  regular: 'max-h-46 min-h-16 w-full flex-1',
+  large: 'max-h-80 min-h-16 w-full flex-1',
+};
+
+/** Empty until the first event, because a mat reports only changes. */
+function MatContactStatus(): ReactElement | null {
+  const { t } = useTranslation();
+  const lastEventType = useLiveSessionState(state => state.detector.lastEvent?.type);
+  if (!lastEventType) return null;
+  return (
+    <View className="min-h-8 flex-row items-center gap-2 rounded-full bg-surface px-3">
+      <StatusDot color={lastEventType === 'land' ? 'accent-text' : 'success'} />
+      <Text variant="captionStrong">{t(`mat.pairing.contact.${lastEventType}`)}</Text>
+    </View>
+  );
+}
+
+type ReadyPanelProps = { protocol: Protocol };
+
+export const ReadyPanel = memo(function ReadyPanel({ protocol }: ReadyPanelProps): ReactElement {
+  const { scale } = useLiveLayout();
+  const { getReadyTitle, getInstruction } = useProtocolText();
+  return (
+    <View className="grow items-center justify-center gap-1.5">
+      <ProtocolIllustration protocol={protocol} className={ILLUSTRATION_CLASS_NAMES[scale]} />
+      <Text
+        role="heading"
+        variant={scale === 'compact' ? 'subheading' : 'heading'}
+        className="text-center"
+      >
+        {getReadyTitle(protocol)}
+      </Text>
+      <Text
+        variant={scale === 'compact' ? 'caption' : 'body'}
+        color="muted"
+        className="max-w-80 text-center"
+      >
+        {getInstruction(protocol)}
+      </Text>
+      <View className={scale === 'compact' ? undefined : 'mt-2 min-h-8'}>
+        <MatContactStatus />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,88 @@
+import { Button, ListGroup, ListRow, Sheet, StatusView, Tile } from '@airmark/ui';
+import Plus from 'lucide-react-native/icons/plus';
+import Target from 'lucide-react-native/icons/target';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BibTile } from '@/components/athletes/BibTile';
+import type { Metric } from '@/domain/metrics/metric';
+import type { Athlete } from '@/domain/records/records';
+import { formatAthleteName } from '@/domain/rosters/athleteName';
+import type { TargetRule, TargetScope } from '@/domain/targets/targets';
+
+import { TargetFormSheet, type TargetEditorProps } from './TargetFormSheet';
+import { useTargetText } from './useTargetText';
+
+type TargetEntry = { target: TargetRule; athlete: Athlete | null };
+
+/** The shared targets, then the personal ones in the order of `athletes`. */
+function listEntries(targets: readonly TargetRule[], athletes: readonly Athlete[]): TargetEntry[] {
+  return [null, ...athletes].flatMap(athlete =>
+    targets
+      .filter(target => target.athleteId === (athlete?.id ?? null))
+      .map(target => ({ target, athlete })),
+  );
+}
+
+type TargetsSheetProps = TargetEditorProps & { defaultMetric: Metric };
+
+/** Lists and edits a session's targets. Without any, it opens on the form. */
+export function TargetsSheet({ defaultMetric, ...editorProps }: TargetsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTarget } = useTargetText();
+  const { targets, athletes, onClose } = editorProps;
+  const entries = listEntries(targets, athletes);
+  const defaultScope: TargetScope = { athleteId: null, metric: defaultMetric };
+  const [subject, setSubject] = useState(entries.length === 0 ? defaultScope : null);
+  const showList = (): void => setSubject(null);
+
+  if (subject) {
+    return (
+      <TargetFormSheet
+        {...editorProps}
+        subject={subject}
+        onSaved={showList}
+        onClose={entries.length === 0 ? onClose : showList}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={t('targets.title')}
+      subtitle={t('targets.subtitle')}
+      action={
+        <Button
+          variant="surface"
+          size="small"
+          icon={Plus}
+          label={t('targets.add')}
+          onPress={() => setSubject(defaultScope)}
+        />
+      }
+      onClose={onClose}
+    >
+      <ListGroup>
+        {entries.length === 0 && (
+          <StatusView
+            isCompact
+            icon={Target}
+            title={t('targets.empty.title')}
+            message={t('targets.empty.message')}
+          />
+        )}
+        {entries.map(({ target, athlete }) => (
+          <ListRow
+            key={`${target.athleteId}/${target.metric}`}
+            title={formatTarget(target)}
+            subtitle={athlete ? formatAthleteName(athlete) : t('targets.everyone')}
+            leading={athlete ? <BibTile athlete={athlete} /> : <Tile icon={Users} />}
+            hasChevron
+            onPress={() => setSubject(target)}
+          />
+        ))}
+      </ListGroup>
+      <Button label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  );
+}

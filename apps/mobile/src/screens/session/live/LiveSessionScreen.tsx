@@ -1,0 +1,41 @@
+import { ThemeScope } from '@airmark/ui';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { endSession, hasRecordedJumps } from '@/application/session/endSession';
+import { useAccount } from '@/hooks/useAccount';
+import { useLiveSessionState } from '@/hooks/useLiveSessionState';
+import { useSaveOnce } from '@/hooks/useSave';
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+import { ClosedSession } from './components/ClosedSession';
+import { LiveSet } from './components/LiveSet';
+
+export function LiveSessionScreen({ navigation }: ScreenProps<'LiveSession'>): ReactElement {
+  const { database, liveSession } = useAccount();
+  const saveOnce = useSaveOnce();
+  const isFocused = useIsFocused();
+  const currentSet = useLiveSessionState(state => state.currentSet);
+  const [isEndedHere, setIsEndedHere] = useState(false);
+
+  function endAndLeave(sessionId: string): void {
+    if (!saveOnce(() => endSession(liveSession))) return;
+    setIsEndedHere(true);
+    if (hasRecordedJumps(database, sessionId)) navigation.replace('SessionDetail', { sessionId });
+    else navigation.popTo('Home');
+  }
+
+  return (
+    <ThemeScope theme="dark">
+      {isFocused && <StatusBar style="light" />}
+      <View className="flex-1 bg-background">
+        {currentSet && (
+          <LiveSet currentSet={currentSet} onEndSession={() => endAndLeave(currentSet.sessionId)} />
+        )}
+        {!currentSet && !isEndedHere && <ClosedSession onDone={() => navigation.popTo('Home')} />}
+      </View>
+    </ThemeScope>
+  );
+}

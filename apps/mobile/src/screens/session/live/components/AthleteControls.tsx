@@ -1,0 +1,88 @@
+import { Button, IconButton, showToast } from '@airmark/ui';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { memo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { selectNextAthlete, selectPreviousAthlete } from '@/application/session/queueOperations';
+import { redoSet, undoRedoSet } from '@/application/session/setOperations';
+import { formatAthleteName } from '@/domain/rosters/athleteName';
+import { useNextAthlete } from '@/features/live-session/queue/useNextAthlete';
+import { useAccount } from '@/hooks/useAccount';
+import { useSave } from '@/hooks/useSave';
+import { useServices } from '@/hooks/useServices';
+import type { CurrentSet } from '@/stores/liveSessionStore';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+type AthleteControlsProps = {
+  currentSet: CurrentSet;
+  ownerId: string | undefined;
+  isSetComplete: boolean;
+};
+
+export const AthleteControls = memo(function AthleteControls({
+  currentSet,
+  ownerId,
+  isSetComplete,
+}: AthleteControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { liveSession } = useAccount();
+  const save = useSave();
+  const nextAthlete = useNextAthlete(currentSet);
+  const redoneAtMsRef = useRef(0);
+
+  function redoWithUndo(): void {
+    const discardedSet = redoSet(liveSession);
+    redoneAtMsRef.current = clock.now();
+    if (!discardedSet) return;
+    showToast({
+      id: 'setDiscarded',
+      message: t('live.summary.discarded'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => save(() => undoRedoSet(liveSession, discardedSet)),
+      },
+    });
+  }
+
+  function changeAthlete(selectAthlete: typeof selectNextAthlete): void {
+    // Previous and Next move to where Redo was, so the second tap of a double tap lands on them.
+    const isSecondTap = Math.abs(clock.now() - redoneAtMsRef.current) < DOUBLE_TAP_INTERVAL_MS;
+    if (!isSecondTap) save(() => selectAthlete(liveSession));
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      {isSetComplete ? (
+        <Button
+          variant="secondary"
+          icon={RotateCcw}
+          label={t('live.controls.redo')}
+          onPress={() => save(redoWithUndo)}
+        />
+      ) : (
+        <IconButton
+          variant="secondary"
+          size="large"
+          icon={ChevronLeft}
+          label={t('live.controls.previous')}
+          onPress={() => changeAthlete(selectPreviousAthlete)}
+        />
+      )}
+      <Button
+        className="flex-1 px-3"
+        trailingIcon={ChevronRight}
+        label={
+          nextAthlete && nextAthlete.id !== ownerId
+            ? t('live.controls.next', { name: formatAthleteName(nextAthlete) })
+            : t('live.controls.nextSet')
+        }
+        onPress={() => changeAthlete(selectNextAthlete)}
+      />
+    </View>
+  );
+});

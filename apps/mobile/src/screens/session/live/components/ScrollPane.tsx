@@ -1,0 +1,26 @@
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+type ScrollPaneProps = PropsWithChildren<{
+  /** The pane scrolls back to its top when this changes. */
+  resetKey: string;
+}>;
+
+export function ScrollPane({ resetKey, children }: ScrollPaneProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      showsVerticalScrollIndicator={false}
+      alwaysBounceVertical={false}
+      className="flex-1"
+      contentContainerClassName="grow gap-3"
+    >
+      {children}
+    </ScrollView>
+  );
+}

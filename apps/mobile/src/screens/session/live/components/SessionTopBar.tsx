@@ -1,0 +1,52 @@
+import { Chip, IconButton, StatusDot } from '@airmark/ui';
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useMatState } from '@/hooks/useMatState';
+
+import type { OpenOverlay } from '../Overlay';
+
+function MatChip(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useMatState(state => state.status);
+  const batteryPercent = useMatState(state => state.batteryPercent);
+  const isConnected = status === 'connected';
+  const connectedLabel =
+    batteryPercent === null ? t('live.mat.connected') : t('live.mat.battery', { batteryPercent });
+  const label = isConnected ? connectedLabel : t('live.mat.lost');
+  return (
+    <View>
+      <Chip
+        label={label}
+        accessibilityLabel={t('live.mat.label', { status: t(`mat.status.${status}`), label })}
+        leading={<StatusDot color={isConnected ? 'success' : 'warning'} />}
+        onPress={() => navigation.navigate('MatPairing')}
+      />
+    </View>
+  );
+}
+
+type SessionTopBarProps = { protocolName: string; openOverlay: OpenOverlay };
+
+export const SessionTopBar = memo(function SessionTopBar({
+  protocolName,
+  openOverlay,
+}: SessionTopBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center justify-between gap-1.5">
+      <IconButton icon={X} label={t('live.controls.leave')} onPress={() => openOverlay('exit')} />
+      <Chip
+        hasMenu
+        label={protocolName}
+        accessibilityLabel={t('live.protocolButton', { name: protocolName })}
+        onPress={() => openOverlay('protocol')}
+      />
+      <MatChip />
+    </View>
+  );
+});

@@ -1,0 +1,52 @@
+import { Button, StatusDot, Text } from '@airmark/ui';
+import { useNavigation } from '@react-navigation/native';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useMatState } from '@/hooks/useMatState';
+
+type StartFooterProps = { selectedCount: number; onStart: () => void };
+
+export function StartFooter({ selectedCount, onStart }: StartFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useMatState(state => state.status);
+  const name = useMatState(state => state.mat?.name) ?? t('mat.unnamed');
+  const isConnected = status === 'connected';
+
+  function formatMatStatus(): string {
+    if (isConnected) return t('setup.matConnected', { name });
+    const isConnecting = status === 'connecting' || status === 'reconnecting';
+    return isConnecting ? t('setup.matConnecting', { name }) : t('setup.matRequired');
+  }
+
+  return (
+    <>
+      <View className="min-h-7 flex-row items-center justify-center gap-2">
+        <StatusDot color={isConnected ? 'success' : 'warning'} />
+        <Text variant="caption" color="muted" className="shrink">
+          {formatMatStatus()}
+        </Text>
+      </View>
+      {isConnected ? (
+        <Button
+          icon={Play}
+          label={
+            selectedCount > 0 ? t('setup.start', { count: selectedCount }) : t('setup.noSelection')
+          }
+          isDisabled={selectedCount === 0}
+          onPress={onStart}
+        />
+      ) : (
+        <Button
+          icon={Bluetooth}
+          label={t('setup.connectMat')}
+          onPress={() => navigation.navigate('MatPairing')}
+        />
+      )}
+    </>
+  );
+}
