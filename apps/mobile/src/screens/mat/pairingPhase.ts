@@ -22,6 +22,8 @@ export function getPairingPhase({
   if (bluetoothState !== 'ready') return bluetoothState;
   if (status === 'connected' || status === 'connectFailed') return status;
   if (status === 'connecting' || status === 'reconnecting') return 'connecting';
-  if (scanStatus !== 'idle' && scanStatus !== 'finished') return scanStatus;
+  // With Bluetooth ready and no link to restore, `idle` lasts only until the screen starts a scan.
+  if (scanStatus === 'idle') return status === 'reconnectFailed' ? 'connectFailed' : 'scanning';
+  if (scanStatus !== 'finished') return scanStatus;
   return nearbyMats.length > 0 ? 'found' : 'noneFound';
 }

@@ -13,7 +13,10 @@ export function usePairing(): PairingPhase {
   const isBluetoothReady = useMatState(state => state.bluetoothState === 'ready');
 
   useEffect(() => {
-    void mat.requestPermission().then(() => setIsPermissionSettled(true));
+    void mat.requestPermission().then(() => {
+      mat.startScan();
+      setIsPermissionSettled(true);
+    });
   }, [mat]);
 
   useEffect(() => {
