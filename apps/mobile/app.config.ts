@@ -46,7 +46,8 @@ function checkReleaseApiUrl(apiUrl = ''): void {
 }
 
 export default function createAppConfig(): ExpoConfig {
-  if (process.env.NODE_ENV === 'production') checkReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  const { NODE_ENV, EXPO_PUBLIC_API_URL } = process.env;
+  if (NODE_ENV === 'production') checkReleaseApiUrl(EXPO_PUBLIC_API_URL);
   return {
     name: 'Airmark',
     slug: 'airmark',

@@ -101,6 +101,7 @@ export const settings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
+    confirm: 'Yes, sign out',
     syncedMessage:
       'Everything is synced. Your data leaves this phone and comes back when you sign in.',
     unsyncedMessage_one:

@@ -44,7 +44,10 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
           ? t('settings.signOut.unsyncedMessage', { count: unsyncedCount, email })
           : t('settings.signOut.syncedMessage')
       }
-      confirmAction={{ label: t('settings.signOut.action'), onPress: () => saveOnce(auth.signOut) }}
+      confirmAction={{
+        label: t('settings.signOut.confirm'),
+        onPress: () => saveOnce(auth.signOut),
+      }}
       onCancel={onClose}
     />
   );
