@@ -20,7 +20,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Health' }
-        '503': { $ref: '#/components/responses/ServerError' }
+        5XX: { $ref: '#/components/responses/ServerError' }
 
   /auth/signup:
     post:
@@ -418,7 +418,6 @@ components:
           type: array
           maxItems: 1000
           items: { $ref: '#/components/schemas/Change' }
-          x-oapi-codegen-extra-tags: { validate: required }
     SyncResponse:
       type: object
       required: [pushResults, changes, cursor, hasMore]
@@ -635,7 +634,8 @@ components:
           maxItems: 4
           uniqueItems: true
           items: { $ref: '#/components/schemas/Metric' }
-          x-oapi-codegen-extra-tags: { validate: 'min=1,unique,dive,oneof=height rsi air ground' }
+          x-oapi-codegen-extra-tags:
+            { validate: 'min=1,max=4,unique,dive,oneof=height rsi air ground' }
         excludeFirst: { type: boolean }
         bestN:
           type: [integer, 'null']
@@ -701,9 +701,10 @@ components:
             athleteIds:
               type: array
               description: In queue order.
+              maxItems: 10000
               items: { $ref: '#/components/schemas/Id' }
               x-go-name: AthleteIDs
-              x-oapi-codegen-extra-tags: { validate: 'dive,id' }
+              x-oapi-codegen-extra-tags: { validate: 'max=10000,dive,id' }
             startedAt:
               $ref: '#/components/schemas/Timestamp'
               x-oapi-codegen-extra-tags: { validate: timestamp }

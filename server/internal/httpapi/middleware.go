@@ -10,6 +10,7 @@ import (
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/go-chi/cors"
+	"github.com/klauspost/compress/gzhttp"
 )
 
 // resolveClientAddress reads X-Forwarded-For only from a peer in trustedProxies.
@@ -49,6 +50,12 @@ func (s *server) recoverPanics(next http.Handler) http.Handler {
 		}()
 		next.ServeHTTP(w, r)
 	})
+}
+
+// compressResponses uses gzhttp, which takes an encoder only to write a body of 1 KiB or more. chi's
+// Compress holds one, about 1 MB, for each request while it waits for the database.
+func compressResponses(next http.Handler) http.Handler {
+	return gzhttp.GzipHandler(next)
 }
 
 // limitDuration sets the request's deadline. chi's Timeout would also write a second status.

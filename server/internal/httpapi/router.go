@@ -2,7 +2,6 @@
 package httpapi
 
 import (
-	"compress/gzip"
 	"context"
 	"log/slog"
 	"net/http"
@@ -55,7 +54,7 @@ func NewRouter(options Options) chi.Router {
 		s.recoverPanics,
 		middleware.SetHeader("Cache-Control", "no-store"),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
-		middleware.Compress(gzip.BestSpeed, "application/json"),
+		compressResponses,
 		limitDuration(options.RequestTimeout),
 	)
 	// The cors package reads an empty list as every origin.

@@ -86,6 +86,11 @@ func (a accountTransaction) UpsertRecords(ctx context.Context, records []records
 }
 
 func (a accountTransaction) ListChanges(ctx context.Context, query recordsync.PageQuery) (recordsync.Page, error) {
+	page := recordsync.Page{Changes: []api.Change{}}
+	if query.AfterVersion >= query.MaxVersion {
+		return page, nil
+	}
+
 	// The row after the last one of the page shows whether there are more.
 	rows, err := a.tx.Query(ctx, listChangesSQL, a.ownerID, query.AfterVersion, query.MaxVersion, query.MaxRecords+1)
 	if err != nil {
@@ -93,7 +98,6 @@ func (a accountTransaction) ListChanges(ctx context.Context, query recordsync.Pa
 	}
 	defer rows.Close()
 
-	page := recordsync.Page{Changes: []api.Change{}}
 	byteCount := 0
 	for rows.Next() {
 		if len(page.Changes) == query.MaxRecords || byteCount >= query.MaxBytes {

@@ -1,0 +1,141 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"slices"
+	"testing"
+
+	"airmark/server/internal/api"
+)
+
+func TestNewAccountGetsAReusableEmptyCursor(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+
+	result := coach.syncFrom(coach.syncFrom(nil).Cursor)
+
+	assertEqual(t, result, syncResponse{PushResults: []api.PushResult{}, Changes: []object{}, Cursor: &api.Cursor{}})
+}
+
+func TestPullReturnsOnlyRecordsAboveTheCursor(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+	cursor := coach.pushChanges(buildRoster()).Cursor
+	athlete := buildAthlete()
+	coach.pushChanges(athlete)
+
+	assertEqual(t, coach.syncFrom(cursor).Changes, []object{athlete})
+}
+
+func TestResponseOmitsTheRecordsThatTheRequestWrote(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+	roster := buildRoster()
+	coach.pushChanges(roster)
+
+	result := coach.syncFrom(nil, buildAthlete())
+
+	assertEqual(t, result.Changes, []object{roster})
+}
+
+func TestPullIsPagedBy1000RecordsAcrossTables(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+	records := slices.Concat([]object{buildSet()}, buildJumps(1000), []object{buildAthlete()})
+	coach.syncFrom(coach.pushChanges(records[:1000]...).Cursor, records[1000:]...)
+
+	firstPage := coach.syncFrom(nil)
+	secondPage := coach.syncFrom(firstPage.Cursor)
+
+	assertEqual(t, listIDs(firstPage.Changes), listIDs(records[:1000]))
+	assertEqual(t, listIDs(secondPage.Changes), listIDs(records[1000:]))
+	assertEqual(t, []bool{firstPage.HasMore, secondPage.HasMore}, []bool{true, false})
+}
+
+func TestCursorFromAfterTheRestoredBackupIsRefused(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+	coach.pushChanges(buildRoster())
+	restoreBackup := server.createBackup()
+	staleCursor := coach.pushChanges(buildAthlete()).Cursor
+
+	restoreBackup()
+	// This push reuses the stale cursor's version and passes it.
+	coach.pushChanges(buildJumps(3)...)
+
+	coach.postSync(staleCursor).requireError(http.StatusConflict, "cursor_invalid")
+}
+
+func TestCursorFromBeforeTheRestoredBackupStaysValid(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+	cursor := coach.pushChanges(buildRoster()).Cursor
+	restoreBackup := server.createBackup()
+	coach.pushChanges(buildAthlete())
+	jump := buildJump()
+
+	restoreBackup()
+	coach.pushChanges(jump)
+
+	assertEqual(t, coach.syncFrom(cursor).Changes, []object{jump})
+}
+
+func TestRefreshTokenIssuedAfterTheRestoredBackupStaysValid(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+	restoreBackup := server.createBackup()
+	tokens := server.refreshTokens(server.refreshTokens(coach.RefreshToken).RefreshToken)
+
+	restoreBackup()
+
+	server.postRefresh(tokens.RefreshToken).requireStatus(http.StatusOK)
+}
+
+func TestRequestWithAnInvalidCursorStoresNothing(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+
+	coach.postSync(&api.Cursor{CheckpointID: new(lowUUID)}, buildJump()).requireStatus(http.StatusConflict)
+
+	assertEqual(t, coach.pullChanges(), []object{})
+}
+
+func TestCursorOfAnotherAccountIsRefused(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	cursor := server.signUp(coachEmail).pushChanges(buildRoster()).Cursor
+
+	server.signUp(otherEmail).postSync(cursor).requireError(http.StatusConflict, "cursor_invalid")
+}
+
+func TestCursorAheadOfItsCheckpointIsRefused(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+	cursor := coach.pushChanges(buildRoster()).Cursor
+
+	cursor.SyncVersion++
+
+	coach.postSync(cursor).requireError(http.StatusConflict, "cursor_invalid")
+}
+
+func TestCursorWithAVersionButNoCheckpointIsRefused(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+
+	coach.postSync(&api.Cursor{SyncVersion: 1}).requireError(http.StatusConflict, "cursor_invalid")
+}
+
+// A phone that is killed after storing checkpointId and before syncVersion sends such a cursor.
+func TestCursorBehindItsCheckpointPullsFromItsVersion(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+	roster := buildRoster()
+	checkpointID := coach.pushChanges(roster).Cursor.CheckpointID
+
+	result := coach.syncFrom(&api.Cursor{SyncVersion: 0, CheckpointID: checkpointID})
+
+	assertEqual(t, result.Changes, []object{roster})
+}
