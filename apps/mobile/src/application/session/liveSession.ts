@@ -1,41 +1,19 @@
 import type { AppStateStatic } from 'react-native';
 
-import { getCloseDelayMs } from '@/domain/capture/countdown';
-import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { createLiveSessionStore } from '@/stores/liveSessionStore';
 
-import { attemptWrite } from './attemptWrite';
 import { handleMatEvent, reportWarning } from './handleMatEvent';
 import { handleLinkLoss, interruptCapture, pauseSession } from './pauseSession';
 import { reconcileSession } from './reconcileSession';
 import { restoreSession } from './restoreSession';
 import type { SessionContext } from './SessionContext';
-import { completeSet } from './setLifecycle';
+import { watchCountdown } from './watchCountdown';
 
 export type LiveSession = SessionContext & { stop: () => void };
 
 type LiveSessionOptions = Omit<SessionContext, 'store'> & {
   appState: Pick<AppStateStatic, 'addEventListener'>;
 };
-
-/** Completes a timed set in which no landing arrives after the deadline. */
-function watchCountdown(context: SessionContext): Unsubscribe {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = context.store.subscribe(({ countdown, currentSet }, previousState) => {
-    if (countdown === previousState.countdown) return;
-    clearTimeout(timer);
-    const delayMs = getCloseDelayMs(countdown, context.services.clock.now());
-    if (delayMs === null || !currentSet) return;
-    timer = setTimeout(
-      () => attemptWrite(context, () => completeSet(context, currentSet.id)),
-      delayMs,
-    );
-  });
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
-  };
-}
 
 /** Connects the mat to the database, and reopens the session that was open on this phone. */
 export function createLiveSession({ appState, ...dependencies }: LiveSessionOptions): LiveSession {

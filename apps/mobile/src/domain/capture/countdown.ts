@@ -1,7 +1,7 @@
-import type { Outcome } from './flightRules';
+import { AIR_MS_RANGE, type Outcome } from './flightRules';
 import type { MatEvent } from './matEvent';
 
-/** How long a timed set stays open after zero, for a notification that Bluetooth delayed. */
+/** How long a timed set waits for a notification that Bluetooth delayed. */
 const NOTIFICATION_GRACE_MS = 500;
 
 /** The started countdown of a timed set. */
@@ -56,9 +56,10 @@ export function getRemainingMs(countdown: Countdown, nowMs: number): number {
   return Math.max(0, countdown.endsAtMs - nowMs);
 }
 
-/** The delay after which the set closes. Null while the countdown is not running. */
-export function getCloseDelayMs(countdown: Countdown | null, nowMs: number): number | null {
+/** The delay after which no valid landing can arrive. Null while the countdown is not running. */
+export function getExpiryDelayMs(countdown: Countdown | null, nowMs: number): number | null {
   if (countdown === null || countdown.status === 'frozen') return null;
+  if (countdown.status === 'provisional') return AIR_MS_RANGE.max + NOTIFICATION_GRACE_MS;
   return countdown.endsAtMs - nowMs + NOTIFICATION_GRACE_MS;
 }
 

@@ -1,0 +1,112 @@
+import { buildSquad } from '@dev/builders/buildSquad';
+import { buildJump, buildSession, buildSet } from '@dev/builders/recordBuilders';
+import { doubleTapButton, pressButton, runAction } from '@dev/testing/interactions';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { listJumpRows, renderLiveSession, THREE_JUMPS } from './sessionSteps';
+
+/** One earlier session per air time, each with one jump by Maya. */
+function buildHistory(airTimesMs: number[]) {
+  const squad = buildSquad();
+  const sessions = airTimesMs.map((_, index) =>
+    buildSession({
+      rosterId: squad.rosters[0].id,
+      startedAt: `2026-03-0${index + 1}T15:00:00.000Z`,
+    }),
+  );
+  const sets = sessions.map(({ id }) =>
+    buildSet({ sessionId: id, athleteId: squad.athletes[0]!.id }),
+  );
+  const jumps = sets.map(({ id }, index) => buildJump({ setId: id, airMs: airTimesMs[index] }));
+  return { ...squad, sessions, sets, jumps };
+}
+
+it('shows the best, the mean and the fatigue index', async () => {
+  const { sendEvents } = await renderLiveSession();
+
+  await sendEvents(THREE_JUMPS);
+
+  expect(screen.getByTestId('live-value')).toHaveTextContent('33.2 cm');
+  expect(screen.getByLabelText('Mean: 31.9 cm')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Fatigue index: 3.8 %')).toBeOnTheScreen();
+});
+
+it('ranks the athlete among those tested', async () => {
+  const { sendEvents } = await renderLiveSession();
+  await sendEvents('T0 L600 T2000');
+  await pressButton('Next: Elena Petrov');
+
+  await sendEvents('L8000 T10000 L10500');
+  await pressButton('End set');
+
+  expect(screen.getByText('2nd of 2')).toBeOnTheScreen();
+});
+
+it('offers the athlete’s turn again after their set is moved', async () => {
+  const { sendEvents } = await renderLiveSession();
+  await sendEvents(THREE_JUMPS);
+
+  await pressButton('More actions');
+  await pressButton('Move set to another athlete');
+  await pressButton(/Tess Whitford/);
+
+  expect(screen.getByRole('heading', { name: 'Tess Whitford' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next: Maya Okafor' })).toBeOnTheScreen();
+});
+
+describe('a double tap on Redo', () => {
+  it('can be undone', async () => {
+    const { sendEvents } = await renderLiveSession();
+    await sendEvents(THREE_JUMPS);
+
+    await doubleTapButton('Redo');
+    await pressButton('Undo');
+
+    expect(listJumpRows()).toHaveLength(3);
+  });
+
+  it('does not press the button that takes its place', async () => {
+    const { sendEvents } = await renderLiveSession();
+    await sendEvents(THREE_JUMPS);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Redo' }));
+    await runAction(() =>
+      fireEvent.press(screen.getByRole('button', { name: 'Previous athlete' })),
+    );
+
+    expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
+  });
+});
+
+describe('with earlier sessions', () => {
+  it('shows the best and last result before the first jump', async () => {
+    await renderLiveSession(buildHistory([520, 500]));
+
+    expect(screen.getByLabelText('Best: 33.2 cm')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Last time: 30.7 cm')).toBeOnTheScreen();
+  });
+
+  it('marks a personal best when it lands', async () => {
+    const { sendEvents } = await renderLiveSession(buildHistory([500]));
+
+    await sendEvents('T0 L510');
+
+    expect(screen.getByText('Personal best +1.2')).toBeOnTheScreen();
+  });
+
+  it('compares the set with the athlete’s usual', async () => {
+    const { sendEvents } = await renderLiveSession(buildHistory([560, 562, 558, 561, 559]));
+
+    await sendEvents(THREE_JUMPS);
+
+    expect(screen.getByText('Below usual')).toBeOnTheScreen();
+  });
+
+  it('says how many sessions a comparison still needs', async () => {
+    const { sendEvents } = await renderLiveSession(buildHistory([560, 562]));
+
+    await sendEvents(THREE_JUMPS);
+
+    expect(screen.getByText('3 more sessions needed')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,121 @@
+import { generateDemoSeason } from '@dev/demo/season';
+import type { Page } from '@playwright/test';
+
+import {
+  CONTINUOUS_JUMPS,
+  DEPTH_JUMP,
+  REPEATED_JUMPS,
+  SINGLE_MAX_JUMP,
+} from '@/domain/protocols/defaultProtocols';
+
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { pressButton, pressControl } from '../support/interactions';
+import { openApp } from '../support/openApp';
+import { sendJumps, startSession, swipeJump, switchProtocol } from '../support/sessionSteps';
+
+const ROSTER_NAME = 'Varsity Volleyball';
+const REBOUND_AIR_TIMES_MS = [556, 536, 545, 552, 548, 541, 535, 528, 512, 505];
+
+async function testAthletes(page: Page, bestAirTimesMs: number[]) {
+  for (const airMs of bestAirTimesMs) {
+    await sendJumps(page, [airMs - 12, airMs, airMs - 6]);
+    await pressButton(page, /^Next/);
+  }
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, { records: generateDemoSeason(new Date()) });
+});
+
+test('counted set', async ({ page }) => {
+  await startSession(page, { rosterName: ROSTER_NAME, targetValue: '38' });
+  await testAthletes(page, [535, 625, 548, 512]);
+  await captureScreen(page, 'live-ready');
+  await sendJumps(page, [552]);
+  await captureScreen(page, 'live-target-missed');
+  await sendJumps(page, [612]);
+  await captureScreen(page, 'live-target-met');
+  await sendJumps(page, [575]);
+  await captureScreen(page, 'live-summary');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'live-summary-menu');
+});
+
+test('rebounds', async ({ page }) => {
+  await startSession(page, { rosterName: ROSTER_NAME, protocol: DEPTH_JUMP, targetValue: '1.70' });
+  await captureScreen(page, 'live-ready-depth');
+  await switchProtocol(page, REPEATED_JUMPS);
+  await sendJumps(page, REBOUND_AIR_TIMES_MS, { contactMs: 200 });
+  await captureScreen(page, 'live-summary-repeated');
+  await switchProtocol(page, CONTINUOUS_JUMPS);
+  await sendJumps(page, REBOUND_AIR_TIMES_MS, { contactMs: 200 });
+  await swipeJump(page, 10);
+  await captureScreen(page, 'live-countdown-undo');
+  await pressButton(page, /^Protocol: /);
+  await captureScreen(page, 'live-protocol-switcher');
+});
+
+test('doubtful contacts', async ({ page }) => {
+  await startSession(page, {
+    rosterName: ROSTER_NAME,
+    protocol: SINGLE_MAX_JUMP,
+    targetValue: '30',
+  });
+  await sendJumps(page, [1050]);
+  await captureScreen(page, 'live-unconfirmed');
+  await sendJumps(page, [500]);
+  await captureScreen(page, 'live-summary-single');
+  await pressButton(page, /^Next/);
+  await sendJumps(page, [50]);
+  await captureScreen(page, 'live-invalid-contact');
+});
+
+test('interruptions', async ({ page }) => {
+  await page.clock.install();
+  await startSession(page, { rosterName: ROSTER_NAME });
+  await sendJumps(page, [552, 584]);
+  await pressButton(page, 'Pause');
+  await captureScreen(page, 'live-paused');
+  await page.evaluate(() => {
+    window.airmarkPreview.services.mat.setInRange(false);
+    window.airmarkPreview.services.mat.dropLink();
+  });
+  await captureScreen(page, 'live-reconnecting');
+  await page.clock.fastForward(30_000);
+  await captureScreen(page, 'live-reconnect-failed');
+  await pressButton(page, 'End or leave session');
+  await captureScreen(page, 'live-end-session');
+});
+
+test('full storage', async ({ page }) => {
+  await startSession(page, { rosterName: ROSTER_NAME });
+  await sendJumps(page, [552]);
+  await page.evaluate(() => window.airmarkPreview.services.storage.failWrites());
+  await sendJumps(page, [584]);
+  await captureScreen(page, 'live-save-failed');
+});
+
+test('queue', async ({ page }) => {
+  await startSession(page, { rosterName: ROSTER_NAME });
+  await testAthletes(page, [535, 560, 548, 625]);
+  await pressButton(page, 'Queue');
+  await captureScreen(page, 'queue');
+  await pressControl(page, 'radio', 'Ranking');
+  await captureScreen(page, 'queue-ranking');
+  await page.getByRole('searchbox').fill('Jordan Quill');
+  await captureScreen(page, 'queue-no-matches');
+  await pressButton(page, 'Add “Jordan Quill”');
+  await captureScreen(page, 'queue-walk-in');
+});
+
+test('rotated', async ({ page, viewport }) => {
+  await startSession(page, { rosterName: ROSTER_NAME, targetValue: '38' });
+  await page.setViewportSize({ width: viewport!.height, height: viewport!.width });
+  await testAthletes(page, [535, 625]);
+  await captureScreen(page, 'live-rotated-ready');
+  await sendJumps(page, [552, 612]);
+  await captureScreen(page, 'live-rotated-result');
+  await sendJumps(page, [575]);
+  await captureScreen(page, 'live-rotated-summary');
+});
