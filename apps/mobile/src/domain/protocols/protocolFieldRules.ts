@@ -49,7 +49,8 @@ function getMaxJumpCount({ mode, jumpCount }: ProtocolFormValues): number {
 }
 
 function getMaxCountedJumpCount(values: ProtocolFormValues): number {
-  return getMaxJumpCount(values) - (values.excludeFirst ? 1 : 0);
+  const excludedCount = values.mode === 'count' && values.excludeFirst ? 1 : 0;
+  return getMaxJumpCount(values) - excludedCount;
 }
 
 export function getNumberRule(

@@ -43,5 +43,4 @@ export const charts = {
     metricHint: 'RSI and time on ground come from rebounds, such as depth jumps and hurdle hops.',
     showHeight: 'Show height',
   },
-  missingAthlete: 'This athlete was deleted',
 } as const;

@@ -1,4 +1,4 @@
-import { IconButton, Screen, Spinner, StatusView } from '@airmark/ui';
+import { IconButton, Screen, Spinner } from '@airmark/ui';
 import Share from 'lucide-react-native/icons/share';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useCallback, type ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { loadAthleteResults } from '@/application/history/resultQueries';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NavigationBar } from '@/components/NavigationBar';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { formatAthleteName } from '@/domain/rosters/athleteName';
@@ -30,9 +31,11 @@ export function AthleteChartsScreen({
 
   if (athlete === undefined) {
     return (
-      <Screen header={<NavigationBar />}>
-        <StatusView icon={UserX} tone="neutral" title={t('charts.missingAthlete')} />
-      </Screen>
+      <MissingRecordScreen
+        icon={UserX}
+        title={t('history.athlete.missingTitle')}
+        message={t('history.athlete.missingMessage')}
+      />
     );
   }
   return (

@@ -24,6 +24,7 @@ export function SetFormatFields({ form }: SetFormatFieldsProps): ReactElement {
 
   function applyChange(change: Partial<SetFormat>): void {
     form.setValues(changeSetFormat(form.values, change), { shouldDirty: true });
+    if (form.formState.isSubmitted) void form.trigger();
   }
 
   return (

@@ -33,7 +33,9 @@ export function AthleteCharts({ athleteId, results }: AthleteChartsProps): React
         period={period}
         onChange={nextPeriod => updateSelection({ period: nextPeriod })}
       />
-      {series && <ChartSummary athleteId={athleteId} series={series} />}
+      {series && (
+        <ChartSummary athleteId={athleteId} protocolId={filter.protocol?.id} series={series} />
+      )}
     </ScreenScrollView>
   );
 }

@@ -9,9 +9,9 @@ import { useMetricFormat } from '@/hooks/useMetricFormat';
 
 import { ChartValuesSheet } from './ChartValuesSheet';
 
-type ChartSummaryProps = { athleteId: string; series: ChartSeries };
+type ChartSummaryProps = { athleteId: string; protocolId?: string; series: ChartSeries };
 
-export function ChartSummary({ athleteId, series }: ChartSummaryProps): ReactElement {
+export function ChartSummary({ athleteId, protocolId, series }: ChartSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatParts } = useMetricFormat();
@@ -20,7 +20,7 @@ export function ChartSummary({ athleteId, series }: ChartSummaryProps): ReactEle
 
   function openSession(sessionId: string): void {
     setIsListOpen(false);
-    navigation.navigate('SessionDetail', { sessionId, athleteId });
+    navigation.navigate('SessionDetail', { sessionId, athleteId, protocolId });
   }
 
   return (

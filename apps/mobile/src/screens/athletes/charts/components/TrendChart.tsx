@@ -35,7 +35,7 @@ export function TrendChart({ series }: TrendChartProps): ReactElement {
 
   return (
     <GestureDetector gesture={selectionGesture}>
-      <View collapsable={false} className="mt-8 h-56">
+      <View collapsable={false} testID="trend-chart" className="mt-8 h-56">
         <View
           accessible
           role="img"
