@@ -96,7 +96,6 @@ export const history = {
     excluded: 'Excluded',
     excludedNote: 'Jump 1 is excluded from the results.',
     openAthlete: 'Profile',
-    deleteJump: 'Delete jump',
     deleteJumpLabel: 'Delete jump {{index}}',
     deleteJumpTitle: 'Delete jump {{index}}?',
     deleteJumpMessage:

@@ -4,6 +4,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSessionDetail } from '@/application/history/sessionDetail';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NavigationBar } from '@/components/NavigationBar';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { listProtocolsByUsage } from '@/domain/history/trends';
@@ -25,16 +26,12 @@ export function SessionDetailScreen({
   );
   if (detail === undefined) {
     return (
-      <Screen header={<NavigationBar />}>
-        <ScreenScrollView>
-          <StatusView
-            icon={CalendarX}
-            tone="neutral"
-            title={t('history.session.missingTitle')}
-            message={t('history.session.missingMessage')}
-          />
-        </ScreenScrollView>
-      </Screen>
+      <MissingRecordScreen
+        icon={CalendarX}
+
+        title={t('history.session.missingTitle')}
+        message={t('history.session.missingMessage')}
+      />
     );
   }
 

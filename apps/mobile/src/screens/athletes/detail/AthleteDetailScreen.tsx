@@ -1,12 +1,4 @@
-import {
-  IconButton,
-  ListGroupItem,
-  Screen,
-  ScreenList,
-  ScreenScrollView,
-  Spinner,
-  StatusView,
-} from '@airmark/ui';
+import { IconButton, ListGroupItem, Screen, ScreenList, Spinner } from '@airmark/ui';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useCallback, type ReactElement } from 'react';
@@ -14,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { loadAthleteOverview } from '@/application/history/athleteOverview';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NavigationBar } from '@/components/NavigationBar';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { useDeferredQuery } from '@/hooks/useDeferredQuery';
@@ -38,16 +31,12 @@ export function AthleteDetailScreen({
   );
   if (athlete === undefined) {
     return (
-      <Screen header={<NavigationBar />}>
-        <ScreenScrollView>
-          <StatusView
-            icon={UserX}
-            tone="neutral"
-            title={t('history.athlete.missingTitle')}
-            message={t('history.athlete.missingMessage')}
-          />
-        </ScreenScrollView>
-      </Screen>
+      <MissingRecordScreen
+        icon={UserX}
+
+        title={t('history.athlete.missingTitle')}
+        message={t('history.athlete.missingMessage')}
+      />
     );
   }
 

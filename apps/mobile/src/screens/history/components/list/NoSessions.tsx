@@ -23,7 +23,7 @@ export function NoSessions(): ReactElement {
       />
     );
   }
-  if (state === 'syncing' || state === 'upToDate') {
+  if (state === 'syncing') {
     return (
       <StatusView
         isPulsing

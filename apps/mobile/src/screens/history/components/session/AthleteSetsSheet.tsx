@@ -11,9 +11,9 @@ import type { RecordedSet } from '@/domain/metrics/countedJumps';
 import type { Athlete, Jump } from '@/domain/records/records';
 import { formatAthleteName } from '@/domain/rosters/athleteName';
 import { MoveSetSheet } from '@/features/move-set/MoveSetSheet';
-import { useEarlierResults } from '@/hooks/useEarlierResults';
 import { useMetricFormat } from '@/hooks/useMetricFormat';
 
+import { useEarlierResults } from '../../useEarlierResults';
 import { DeleteJumpDialog } from './DeleteJumpDialog';
 import { SetCard } from './SetCard';
 
@@ -60,36 +60,34 @@ export function AthleteSetsSheet({
     return <MoveSetSheet set={movingSet} onClose={() => setMovingSet(null)} onMoved={onClose} />;
   }
   return (
-    <>
-      <Sheet
-        title={formatAthleteName(athlete)}
-        subtitle={joinCaption([
-          athlete.bib && `#${athlete.bib}`,
-          t('common.jumpCount', { count: computeTotals(results).jumpCount }),
-        ])}
-        action={
-          <Button
-            variant="surface"
-            size="small"
-            label={t('history.sets.openAthlete')}
-            trailingIcon={ChevronRight}
-            onPress={onOpenAthlete}
-          />
-        }
-        onClose={onClose}
-      >
-        {results.map(result => (
-          <ResultSets
-            key={result.protocol.id}
-            result={result}
-            onMoveSet={setMovingSet}
-            onDeleteJump={setJumpToDelete}
-          />
-        ))}
-      </Sheet>
+    <Sheet
+      title={formatAthleteName(athlete)}
+      subtitle={joinCaption([
+        athlete.bib && `#${athlete.bib}`,
+        t('common.jumpCount', { count: computeTotals(results).jumpCount }),
+      ])}
+      action={
+        <Button
+          variant="surface"
+          size="small"
+          label={t('history.sets.openAthlete')}
+          trailingIcon={ChevronRight}
+          onPress={onOpenAthlete}
+        />
+      }
+      onClose={onClose}
+    >
+      {results.map(result => (
+        <ResultSets
+          key={result.protocol.id}
+          result={result}
+          onMoveSet={setMovingSet}
+          onDeleteJump={setJumpToDelete}
+        />
+      ))}
       {jumpToDelete && (
         <DeleteJumpDialog jump={jumpToDelete} onClose={() => setJumpToDelete(null)} />
       )}
-    </>
+    </Sheet>
   );
 }

@@ -24,7 +24,7 @@ export function DeleteJumpDialog({ jump, onClose }: DeleteJumpDialogProps): Reac
       title={t('history.sets.deleteJumpTitle', { index: jump.index })}
       message={t('history.sets.deleteJumpMessage', { height: formatText('height', jump.heightCm) })}
       confirmAction={{
-        label: t('history.sets.deleteJump'),
+        label: t('common.delete'),
         variant: 'danger',
         onPress: deleteJump,
       }}

@@ -41,7 +41,7 @@ export function DeleteSessionDialog({
       title={t('history.session.deleteTitle')}
       message={jumpCount > 0 ? t('history.session.deleteMessage', { count: jumpCount }) : undefined}
       confirmAction={{
-        label: t('history.session.delete'),
+        label: t('common.delete'),
         variant: 'danger',
         onPress: deleteSession,
       }}

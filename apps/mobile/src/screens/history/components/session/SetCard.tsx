@@ -1,52 +1,19 @@
-import { Button, Card, Statistic, StatisticRow, Text } from '@airmark/ui';
+import { Button, Card, Text } from '@airmark/ui';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PersonalBestBadge } from '@/components/results/PersonalBestBadge';
+import { SetStatistics } from '@/components/results/SetStatistics';
 import type { PersonalBest } from '@/domain/history/personalBest';
 import type { RecordedSet } from '@/domain/metrics/countedJumps';
 import { summarizeSet } from '@/domain/metrics/setSummary';
 import type { Jump } from '@/domain/records/records';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useLiveSessionState } from '@/hooks/useLiveSessionState';
-import { useMetricFormat } from '@/hooks/useMetricFormat';
 
 import { JumpTable } from './JumpTable';
-
-type SetStatisticsProps = { set: RecordedSet };
-
-function SetStatistics({ set }: SetStatisticsProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatParts } = useMetricFormat();
-  const summary = summarizeSet(set);
-  if (summary === null) return null;
-
-  const { metric, best, mean, bestNMean, dropOffPercent } = summary;
-  const { bestN } = set.protocolSnapshot;
-  return (
-    <StatisticRow>
-      <Statistic size="row" label={t('history.sets.best')} {...formatParts(metric, best)} />
-      <Statistic size="row" label={t('history.sets.mean')} {...formatParts(metric, mean)} />
-      {bestN !== null && (
-        <Statistic
-          size="row"
-          label={t('history.sets.bestN', { count: bestN })}
-          {...formatParts(metric, bestNMean)}
-        />
-      )}
-      {dropOffPercent !== null && (
-        <Statistic
-          size="row"
-          label={t('history.sets.fatigueIndex')}
-          value={dropOffPercent.toFixed(1)}
-          unit={t('metrics.unit.percent')}
-        />
-      )}
-    </StatisticRow>
-  );
-}
 
 type SetCardProps = {
   set: RecordedSet;
@@ -61,6 +28,7 @@ export function SetCard({ set, personalBest, onMove, onDeleteJump }: SetCardProp
   const { formatTime } = useDateLabels();
   // Later jumps would follow the live session's current set to the other athlete.
   const isCurrentSet = useLiveSessionState(state => state.currentSet?.id === set.id);
+  const summary = summarizeSet(set);
   const hasPersonalBest = set.jumps.some(jump => jump.id === personalBest?.jumpId);
 
   return (
@@ -88,7 +56,9 @@ export function SetCard({ set, personalBest, onMove, onDeleteJump }: SetCardProp
           />
         )}
       </View>
-      <SetStatistics set={set} />
+      {summary && (
+        <SetStatistics showsBest size="row" summary={summary} protocol={set.protocolSnapshot} />
+      )}
       <JumpTable set={set} personalBest={personalBest} onDeleteJump={onDeleteJump} />
     </Card>
   );
