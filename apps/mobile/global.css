@@ -1,6 +1,5 @@
 @import 'tailwindcss';
 @import 'uniwind';
-@import 'heroui-native/styles';
 @import '@airmark/ui/theme/theme.css';
 
 @source './src';

@@ -44,4 +44,5 @@ export { ThemeScope, useThemeColors, useThemeName, type ColorName } from './them
 export type { Tone } from './theme/tones';
 export { useBundledFonts } from './theme/useBundledFonts';
 export { ToastOutlet } from './toast/ToastOutlet';
-export { dismissToast, showToast } from './toast/toasts';
+export { dismissAllToasts, dismissToast, showToast } from './toast/toasts';
+export { Inter_500Medium as BODY_FONT_ASSET } from '@expo-google-fonts/inter/500Medium';

@@ -19,8 +19,12 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
           title={title}
           subtitle={subtitle}
           trailing={
-            <Switch isSelected={value} tabIndex={-1} className="h-7.5 w-12.5">
-              <Switch.Thumb className="h-6.5 w-6.5" />
+            <Switch
+              isSelected={value}
+              tabIndex={-1}
+              className="h-7.5 w-12.5 justify-center rounded-full"
+            >
+              <Switch.Thumb className="absolute start-0.5 h-6.5 w-6.5 rounded-full shadow-field" />
             </Switch>
           }
         />

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,28 +19,34 @@ export type SheetProps = SheetTitleProps & {
   children?: ReactNode;
 };
 
+// Rendered inside the portal, where the safe area is the device's and not the screen's.
+function SheetBody({ children, ...titleProps }: PropsWithChildren<SheetTitleProps>): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN);
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View
+        role="dialog"
+        aria-label={titleProps.title}
+        className="gap-3.5 px-5"
+        style={{ paddingBottom }}
+      >
+        <SheetTitle {...titleProps} />
+        {children}
+        <ToastOutlet bottomOffset={paddingBottom + SHEET_TOAST_OFFSET} showsErrorsOnly />
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
 /** A bottom sheet as tall as its content. It is open while it is mounted. */
 export function Sheet({
   onClose,
   hasUnsavedChanges = false,
-  children,
-  ...titleProps
+  ...bodyProps
 }: SheetProps): ReactElement {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN);
   return (
     <SheetModal isFullHeight={false} isSwipeToCloseEnabled={!hasUnsavedChanges} onClose={onClose}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={titleProps.title}
-          className="gap-3.5 px-5"
-          style={{ paddingBottom }}
-        >
-          <SheetTitle {...titleProps} />
-          {children}
-          <ToastOutlet bottomOffset={paddingBottom + SHEET_TOAST_OFFSET} showsErrorsOnly />
-        </View>
-      </BottomSheetScrollView>
+      <SheetBody {...bodyProps} />
     </SheetModal>
   );
 }

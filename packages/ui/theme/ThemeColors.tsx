@@ -20,7 +20,7 @@ const COLOR_NAMES = [
   'personal-best',
   'gold',
 ] as const;
-const COLOR_VARIABLES = COLOR_NAMES.map(name => `--${name}`);
+const COLOR_VARIABLES = COLOR_NAMES.map(name => `--color-${name}`);
 
 export type ColorName = (typeof COLOR_NAMES)[number];
 type ThemeColors = Record<ColorName, string>;

@@ -18,6 +18,10 @@ export function dismissToast(id: string): void {
   toast.dismiss(id);
 }
 
+export function dismissAllToasts(): void {
+  toast.dismiss();
+}
+
 export function useVisibleToasts(): ToastOptions[] {
   const { toasts } = useToasts();
   return toasts.filter(entry => !entry.delete).map(entry => entry.data as ToastOptions);

@@ -2,7 +2,7 @@ import type { Metric } from '@/domain/metrics/metric';
 import type { LengthUnit } from '@/domain/metrics/units';
 import type { Protocol } from '@/domain/protocols/protocol';
 
-/** RFC 3339 in UTC. The server drops trailing zeros, so compare with `Date.parse`, not as text. */
+/** RFC 3339 in UTC. The number of decimals can vary, so compare with `Date.parse`, not as text. */
 export type Timestamp = string;
 
 export type SyncFields = {
