@@ -13,7 +13,7 @@ export type RootStackParamList = {
   ForgotPassword: { email: string };
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   /** With `continuesToSetup`, the screen leads on to Session Setup once its step is done. */
-  MatPairing: { continuesToSetup?: boolean } | undefined;
+  MatPairing: { continuesToSetup?: boolean; protocolId?: string } | undefined;
   RosterDetail: { rosterId: string; continuesToSetup?: boolean };
   AthleteForm: { rosterId: string; athleteId?: string };
   AthleteDetail: { athleteId: string };
@@ -22,7 +22,7 @@ export type RootStackParamList = {
   ProtocolEditor: { mode: 'create' } | { mode: 'edit' | 'duplicate'; protocolId: string };
   SessionSetup: { rosterId?: string; protocolId?: string } | undefined;
   LiveSession: undefined;
-  SessionDetail: { sessionId: string; athleteId?: string };
+  SessionDetail: { sessionId: string; athleteId?: string; protocolId?: string };
   Export: { scope: 'athlete' | 'roster' | 'session'; id: string };
   ChangePassword: undefined;
 };
