@@ -1,25 +1,66 @@
 // A zone with daylight saving and a negative offset exposes date code that assumes UTC.
 process.env.TZ = 'America/New_York';
 
-const moduleNameMapper = {
-  '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
-  '^@dev/(.*)$': '<rootDir>/dev/$1',
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'heroui-native',
+  'uniwind',
+  '@gorhom',
+  '@shopify',
+  '@tamagui',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'react-freeze',
+  'its-fine',
+  'lucide-react-native',
+];
+
+const baseProject = {
+  roots: ['<rootDir>/apps', '<rootDir>/packages', '<rootDir>/dev'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/dev/testing/emptyModule.js',
+    '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+  },
 };
 
-const nodeProject = {
-  testEnvironment: 'node',
-  roots: ['<rootDir>/apps', '<rootDir>/packages', '<rootDir>/dev'],
-  moduleNameMapper,
-  transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-};
+function createNodeProject(displayName, testMatch) {
+  return {
+    ...baseProject,
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  };
+}
+
+function createNativeProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+  return {
+    ...baseProject,
+    displayName: platform,
+    testMatch: ['**/*.test.tsx'],
+    preset: `jest-expo/${platform}`,
+    resolver: '<rootDir>/dev/testing/resolver.js',
+    testEnvironment: '<rootDir>/dev/testing/environment.mjs',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpScreenTests.js'],
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
+  };
+}
 
 module.exports = {
   projects: [
-    {
-      ...nodeProject,
-      displayName: 'unit',
-      testMatch: ['**/*.test.ts', '!**/*.integration.test.ts'],
-    },
-    { ...nodeProject, displayName: 'integration', testMatch: ['**/*.integration.test.ts'] },
+    createNodeProject('unit', ['**/*.test.ts', '!**/*.integration.test.ts']),
+    createNodeProject('integration', ['**/*.integration.test.ts']),
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };

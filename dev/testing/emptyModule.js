@@ -1,0 +1,2 @@
+// Jest applies no style sheets.
+module.exports = {};
