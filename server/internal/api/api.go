@@ -3,7 +3,7 @@ package api
 
 //go:generate go tool oapi-codegen -config oapi-codegen.yaml -o api.gen.go ../../openapi.yaml
 
-// Record is a decoded Change: a pointer to one of the types that embed SyncFields.
+// Record is a decoded Change: one of the types that embed SyncFields.
 type Record interface {
 	GetSyncFields() SyncFields
 }

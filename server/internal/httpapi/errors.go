@@ -16,6 +16,7 @@ var (
 	errRouteNotFound       = errors.New("route does not exist")
 	errMethodNotAllowed    = errors.New("route does not support this method")
 	errBodyIncomplete      = errors.New("body was not received in full")
+	errTooManyChanges      = fmt.Errorf("changes must have at most %d records", recordsync.MaxBatchRecords)
 	errRateLimited         = errors.New("too many requests; retry after the seconds in Retry-After")
 	errDatabaseUnavailable = errors.New("database is unreachable")
 )
@@ -36,7 +37,7 @@ var errorMappings = []struct {
 	{errMethodNotAllowed, http.StatusMethodNotAllowed, api.ErrorCodeMethodNotAllowed},
 	{auth.ErrEmailTaken, http.StatusConflict, api.ErrorCodeEmailTaken},
 	{recordsync.ErrCursorInvalid, http.StatusConflict, api.ErrorCodeCursorInvalid},
-	{recordsync.ErrTooManyRecords, http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge},
+	{errTooManyChanges, http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge},
 	{errRateLimited, http.StatusTooManyRequests, api.ErrorCodeRateLimited},
 	{errDatabaseUnavailable, http.StatusServiceUnavailable, api.ErrorCodeUnavailable},
 	{context.DeadlineExceeded, http.StatusServiceUnavailable, api.ErrorCodeUnavailable},

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"context"
 	"fmt"
 	"net/http"
@@ -55,7 +56,11 @@ func (s *server) recoverPanics(next http.Handler) http.Handler {
 // compressResponses uses gzhttp, which takes an encoder only to write a body of 1 KiB or more. chi's
 // Compress holds one, about 1 MB, for each request while it waits for the database.
 func compressResponses(next http.Handler) http.Handler {
-	return gzhttp.GzipHandler(next)
+	wrap, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		panic(err)
+	}
+	return wrap(next)
 }
 
 // limitDuration sets the request's deadline. chi's Timeout would also write a second status.

@@ -87,7 +87,7 @@ func TestEveryOperationRefusesAMalformedBody(t *testing.T) {
 		if !operation.hasBody {
 			continue
 		}
-		for _, body := range []rawBody{"", "{", "[]", "null", "{}", "{} {}", "\xff\xfe"} {
+		for _, body := range []rawBody{"", "{", "[]", "null", "{}", "{} {}", "\xff\xfe", `{"changes":[{`, `{"changes":{}}`} {
 			coach.send(operation.method, operation.path, body).requireError(http.StatusBadRequest, "invalid_request")
 		}
 	}

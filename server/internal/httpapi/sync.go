@@ -2,18 +2,43 @@ package httpapi
 
 import (
 	"net/http"
-	"slices"
+
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 
 	"airmark/server/internal/api"
 	"airmark/server/internal/auth"
 	"airmark/server/internal/recordsync"
 )
 
-// boundedSyncRequest is api.SyncRequest with room for one change over the limit. encoding/json
-// skips the elements past an array's end, where a slice would grow to hold two million tiny ones.
+// boundedSyncRequest is api.SyncRequest with bounded memory use.
 type boundedSyncRequest struct {
-	Cursor  *api.Cursor                                 `json:"cursor"`
-	Changes *[recordsync.MaxBatchRecords + 1]api.Change `json:"changes" validate:"required"`
+	Cursor  *api.Cursor    `json:"cursor"`
+	Changes boundedChanges `json:"changes" validate:"required"`
+}
+
+// boundedChanges keeps at most one element over the limit. A body can hold two million tiny ones.
+type boundedChanges []api.Change
+
+func (c *boundedChanges) UnmarshalJSONFrom(decoder *jsontext.Decoder) error {
+	if decoder.PeekKind() != '[' {
+		return json.UnmarshalDecode(decoder, (*[]api.Change)(c))
+	}
+	if _, err := decoder.ReadToken(); err != nil {
+		return err
+	}
+	*c = boundedChanges{}
+	for decoder.PeekKind() != ']' {
+		element, err := decoder.ReadValue()
+		if err != nil {
+			return err
+		}
+		if len(*c) <= recordsync.MaxBatchRecords {
+			*c = append(*c, api.Change(element.Clone()))
+		}
+	}
+	_, err := decoder.ReadToken()
+	return err
 }
 
 func (s *server) syncRecords(w http.ResponseWriter, r *http.Request, identity auth.Identity) error {
@@ -21,8 +46,10 @@ func (s *server) syncRecords(w http.ResponseWriter, r *http.Request, identity au
 	if err != nil {
 		return err
 	}
-	changes := slices.DeleteFunc(body.Changes[:], func(change api.Change) bool { return change == nil })
-	response, err := s.sync.Sync(r.Context(), identity.User.ID, api.SyncRequest{Cursor: body.Cursor, Changes: changes})
+	if len(body.Changes) > recordsync.MaxBatchRecords {
+		return errTooManyChanges
+	}
+	response, err := s.sync.Sync(r.Context(), identity.User.ID, api.SyncRequest{Cursor: body.Cursor, Changes: body.Changes})
 	if err != nil {
 		return err
 	}

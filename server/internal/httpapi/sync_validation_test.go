@@ -244,3 +244,12 @@ func TestValidEdgeValuesAreStoredUnchanged(t *testing.T) {
 		})
 	}
 }
+
+func TestInvalidUnicodeIsStoredAsTheReplacementCharacter(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+
+	coach.pushChanges(mergeFields(buildRoster(), object{"name": json.RawMessage("\"a\\ud83c b\xff\"")}))
+
+	assertEqual(t, coach.pullChanges()[0]["name"], "a\ufffd b\ufffd")
+}

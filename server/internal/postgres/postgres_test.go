@@ -45,7 +45,7 @@ func listPageOfThreeRosters(t *testing.T, databaseURL string, query recordsync.P
 	var records []recordsync.VersionedRecord
 	for index := range int64(3) {
 		syncFields := api.SyncFields{ID: uuid.NewString(), ChangeID: uuid.NewString(), UpdatedAt: timestamp}
-		roster := &api.Roster{SyncFields: syncFields, Name: "Sprint Group", CreatedAt: timestamp}
+		roster := api.Roster{SyncFields: syncFields, Name: "Sprint Group", CreatedAt: timestamp}
 		records = append(records, recordsync.VersionedRecord{Type: "roster", Record: roster, Version: index + 1})
 	}
 

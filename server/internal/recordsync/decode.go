@@ -2,6 +2,7 @@ package recordsync
 
 import (
 	"errors"
+	"reflect"
 
 	"airmark/server/internal/api"
 	"airmark/server/internal/validation"
@@ -14,6 +15,20 @@ type decodedChange struct {
 	changeID   string
 	record     api.Record
 	err        error
+}
+
+// recordDecoder decodes and validates data. object holds the fields of the same data.
+type recordDecoder func(data api.Change, object validation.Object) (api.Record, error)
+
+var decodersByType = map[string]recordDecoder{
+	"roster":   newDecoder[api.Roster](),
+	"athlete":  newDecoder[api.Athlete](),
+	"protocol": newDecoder[api.Protocol](),
+	"target":   newDecoder[api.Target](),
+	"session":  newDecoder[api.Session](),
+	"set":      newDecoder[api.Set](),
+	"jump":     newDecoder[api.Jump](),
+	"settings": newDecoder[api.Settings](),
 }
 
 // decodeChanges decodes each element alone, so that an invalid one blocks no other.
@@ -47,36 +62,24 @@ func decodeChange(data api.Change) decodedChange {
 		id:         object.GetString("id"),
 		changeID:   object.GetString("changeId"),
 	}
-	if change.record, change.err = newRecord(change.recordType); change.err != nil {
+	decodeRecord, ok := decodersByType[change.recordType]
+	if !ok {
+		change.err = &validation.Error{Field: "type", Reason: "must be a record type"}
 		return change
 	}
-	if change.err = object.RequireFieldsOf(change.record); change.err != nil {
-		return change
-	}
-	change.err = validation.Decode(data, change.record)
+	change.record, change.err = decodeRecord(data, object)
 	return change
 }
 
-func newRecord(recordType string) (api.Record, error) {
-	switch recordType {
-	case "roster":
-		return &api.Roster{}, nil
-	case "athlete":
-		return &api.Athlete{}, nil
-	case "protocol":
-		return &api.Protocol{}, nil
-	case "target":
-		return &api.Target{}, nil
-	case "session":
-		return &api.Session{}, nil
-	case "set":
-		return &api.Set{}, nil
-	case "jump":
-		return &api.Jump{}, nil
-	case "settings":
-		return &api.Settings{}, nil
-	default:
-		return nil, &validation.Error{Field: "type", Reason: "must be a record type"}
+func newDecoder[R api.Record]() recordDecoder {
+	fields := validation.ListFields(reflect.TypeFor[R]())
+	return func(data api.Change, object validation.Object) (api.Record, error) {
+		if err := object.RequireFields(fields); err != nil {
+			return nil, err
+		}
+		var record R
+		err := validation.Decode(data, &record)
+		return record, err
 	}
 }
 

@@ -18,7 +18,6 @@ const (
 
 // Errors that Sync returns for a refused request.
 var (
-	ErrTooManyRecords  = fmt.Errorf("changes must have at most %d records", MaxBatchRecords)
 	ErrCursorInvalid   = errors.New("cursor is not in this database's history; push every record with a null cursor")
 	ErrAccountNotFound = errors.New("account does not exist")
 )
@@ -77,10 +76,6 @@ func NewService(store Store) *Service {
 
 // Sync applies one push and reads one page for the account, in one transaction.
 func (s *Service) Sync(ctx context.Context, ownerID string, request api.SyncRequest) (api.SyncResponse, error) {
-	if len(request.Changes) > MaxBatchRecords {
-		return api.SyncResponse{}, ErrTooManyRecords
-	}
-
 	// Requests that waited for the lock in the database would each hold a pooled connection.
 	unlock, err := s.accountLocks.lock(ctx, ownerID)
 	if err != nil {

@@ -7,7 +7,10 @@ import (
 	"github.com/go-playground/validator/v10"
 )
 
-const reasonRequired = "is required"
+const (
+	reasonRequired  = "is required"
+	reasonNotObject = "must be an object"
+)
 
 var reasonsByTag = map[string]string{
 	"required":      reasonRequired,

@@ -1,8 +1,9 @@
 // Package validation decodes JSON into the api types and enforces their validate tags.
+//
+// Decoding is most of the CPU time of a push, so it uses the module form of encoding/json/v2.
 package validation
 
 import (
-	"encoding/json"
 	"errors"
 	"fmt"
 	"reflect"
@@ -10,8 +11,13 @@ import (
 	"strings"
 	"unicode"
 
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/go-playground/validator/v10"
 )
+
+// By default, a lone surrogate or a repeated name in one record would invalidate the whole request.
+var decodeOptions = json.JoinOptions(jsontext.AllowInvalidUTF8(true), jsontext.AllowDuplicateNames(true))
 
 // Error names the first field of a JSON value that breaks a rule.
 type Error struct {
@@ -30,8 +36,8 @@ func (e *Error) Error() string {
 // Decode unmarshals data into target, a pointer to a struct, and validates it. It reports invalid
 // data as an *Error.
 func Decode(data []byte, target any) error {
-	if err := json.Unmarshal(data, target); err != nil {
-		return convertUnmarshalError(err)
+	if err := unmarshalJSON(data, target); err != nil {
+		return err
 	}
 	err := structValidator.Struct(target)
 	if violations, ok := errors.AsType[validator.ValidationErrors](err); ok {
@@ -40,18 +46,23 @@ func Decode(data []byte, target any) error {
 	return err
 }
 
-func convertUnmarshalError(err error) *Error {
-	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
-		return &Error{Field: toJSONPath(typeError.Field), Reason: "must be " + describeType(typeError.Type)}
+func unmarshalJSON(data []byte, target any) error {
+	err := json.Unmarshal(data, target, decodeOptions)
+	if mismatch, ok := errors.AsType[*json.SemanticError](err); ok {
+		path := strings.Join(slices.Collect(mismatch.JSONPointer.Tokens()), ".")
+		return &Error{Field: path, Reason: "must be " + describeType(mismatch.GoType)}
 	}
-	return &Error{Reason: "must be valid JSON"}
+	if err != nil {
+		return &Error{Reason: "must be valid JSON"}
+	}
+	return nil
 }
 
-// toJSONPath removes the Go type names from a path such as Set.SyncFields.id. They are the
-// capitalized segments, because every JSON field name starts in lowercase.
+// toJSONPath removes the Go type names from a path such as Set.SyncFields.id: the root struct, and
+// the embedded ones, which are the only capitalized segments.
 func toJSONPath(path string) string {
-	segments := slices.DeleteFunc(strings.Split(path, "."), func(segment string) bool {
-		return segment == "" || unicode.IsUpper(rune(segment[0]))
+	segments := slices.DeleteFunc(strings.Split(path, ".")[1:], func(segment string) bool {
+		return unicode.IsUpper(rune(segment[0]))
 	})
 	return strings.Join(segments, ".")
 }
