@@ -36,8 +36,6 @@ export type MemoryServer = {
   expireAccessTokens: () => void;
   /** Makes every issued access and refresh token get a 401. */
   endAuthSessions: () => void;
-  /** Returns a function that restores the account's current records. */
-  createBackup: (email: string) => () => void;
 };
 
 export function createMemoryServer(): MemoryServer {
@@ -80,6 +78,5 @@ export function createMemoryServer(): MemoryServer {
     },
     expireAccessTokens: registry.expireAccessTokens,
     endAuthSessions: () => registry.endAuthSessions(() => true),
-    createBackup: email => getAccount(email).recordLog.createBackup(),
   };
 }

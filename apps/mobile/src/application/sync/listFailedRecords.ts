@@ -1,6 +1,7 @@
 import type { Change } from '@/data/local/changes';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import type { Athlete, RecordType } from '@/domain/records/records';
+import { formatAthleteName } from '@/domain/rosters/athleteName';
 
 /** A record that the server rejected. It stays on the phone. */
 export type FailedRecord = {
@@ -14,7 +15,7 @@ export type FailedRecord = {
 };
 
 function getAthleteName(athlete: Athlete | undefined): string | undefined {
-  return athlete && `${athlete.firstName} ${athlete.lastName}`.trim();
+  return athlete && formatAthleteName(athlete);
 }
 
 function findRecordName(database: LocalDatabase, change: Change): string | undefined {

@@ -2,7 +2,7 @@ import { QueryObserver, type QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createDeviceValue } from '@/data/local/deviceValue';
 import type { LocalDatabase } from '@/data/local/localDatabase';
-import { ApiError } from '@/data/remote/ApiError';
+import { isUnauthorized } from '@/data/remote/ApiError';
 import { runSync, type PostSync, type SyncProgress } from '@/data/sync/runSync';
 import type { Clock } from '@/platform/clock/Clock';
 import { listFailedRecords } from './listFailedRecords';
@@ -32,10 +32,6 @@ type SyncQuery = {
   /** Aborts a running sync, and ignores later starts. */
   destroy: () => void;
 };
-
-function isUnauthorized(error: Error): boolean {
-  return error instanceof ApiError && error.status === 401;
-}
 
 /** Wraps `runSync` in a query, which runs one sync at a time and retries it with backoff. */
 export function createSyncQuery(options: SyncQueryOptions): SyncQuery {

@@ -8,6 +8,8 @@ const CACHE_GENERATION_SIZE = 20_000;
 /** An undefined `value` removes the key. */
 type StoreEntry = { key: string; value: unknown };
 
+type Update<T> = { entry: T; text: string | undefined; storedText: string | undefined };
+
 /**
  * One storage file of JSON values. It stores its own key count, so that keys dropped by MMKV's
  * recovery from a checksum error are detected when the file is opened.
@@ -51,9 +53,21 @@ export function openCountedStore(store: KeyValueStore): CountedStore {
     return value;
   }
 
-  function prepareUpdate<T extends StoreEntry>(entry: T) {
+  function prepareUpdate<T extends StoreEntry>(entry: T): Update<T> {
     const text = entry.value === undefined ? undefined : JSON.stringify(entry.value);
     return { entry, text, storedText: store.get(entry.key) };
+  }
+
+  function applyUpdate({ entry, text, storedText }: Update<StoreEntry>): void {
+    if (text === undefined) {
+      store.remove(entry.key);
+      cache.remove(entry.key);
+      keyCount -= 1;
+    } else {
+      store.set(entry.key, text);
+      cache.set(entry.key, entry.value);
+      if (storedText === undefined) keyCount += 1;
+    }
   }
 
   return {
@@ -66,19 +80,14 @@ export function openCountedStore(store: KeyValueStore): CountedStore {
       const addedKeyCount = updates.filter(update => update.storedText === undefined).length;
       // The stored count is never below the number of keys, so no lost key goes undetected.
       writeKeyCount(keyCount + addedKeyCount);
-      for (const { entry, text, storedText } of updates) {
-        if (text === undefined) {
-          store.remove(entry.key);
-          cache.remove(entry.key);
-          keyCount -= 1;
-        } else {
-          store.set(entry.key, text);
-          cache.set(entry.key, entry.value);
-          if (storedText === undefined) keyCount += 1;
+      try {
+        for (const update of updates) {
+          applyUpdate(update);
+          onWritten?.(update.entry);
         }
-        onWritten?.(entry);
+      } finally {
+        writeKeyCount(keyCount);
       }
-      writeKeyCount(keyCount);
     },
     isCorrupt: () => isCorrupt,
     markCorrupt,

@@ -29,18 +29,23 @@ export function getVisibleRecord(
   return record && isVisible(records, record, listParentRelations(type)) ? record : undefined;
 }
 
-/** Lists `root` and its undeleted descendants once each, parents before children. */
-export function listSubtree(records: RecordStore, root: TypedRecord): TypedRecord[] {
+/** Lists `root` and its undeleted descendants once each, parents first, up to `maxCount`. */
+export function listSubtree(
+  records: RecordStore,
+  root: TypedRecord,
+  maxCount: number,
+): TypedRecord[] {
   const subtree = new Map([[buildRecordKey(root.type, root.record.id), root]]);
   // A Map iterator also visits the entries added during iteration, which makes this breadth-first.
   for (const parent of subtree.values()) {
+    if (subtree.size >= maxCount) break;
     for (const relation of listChildRelations(parent.type)) {
       const type = relation.childType;
-      for (const record of records.listChildren(relation, parent.record.id)) {
-        if (record.deletedAt === null)
-          subtree.set(buildRecordKey(type, record.id), { type, record });
+      const children = records.listChildren(relation, parent.record.id);
+      for (const record of children.filter(child => child.deletedAt === null)) {
+        subtree.set(buildRecordKey(type, record.id), { type, record });
       }
     }
   }
-  return [...subtree.values()];
+  return [...subtree.values()].slice(0, maxCount);
 }

@@ -72,7 +72,7 @@ export function openLocalDatabase({
         tracker.notifyListeners();
       }
     },
-    syncStore: createSyncStore(files, writer),
+    syncStore: createSyncStore(files, writer, generateId),
     tracker,
   };
 }

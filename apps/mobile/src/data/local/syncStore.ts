@@ -2,6 +2,7 @@ import type { components } from '@/data/remote/api.generated';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { AccountFiles } from './accountFiles';
 import { toChange, toTypedRecord, type Change } from './changes';
+import { continueDeletion } from './continueDeletion';
 import { CURSOR_KEY } from './keys';
 import type { LocalWriter } from './localWriter';
 import type { OutboxEntry, RejectionError } from './outbox';
@@ -32,6 +33,7 @@ export type SyncStore = {
 export function createSyncStore(
   { recordsFile, records, outbox, tracker }: AccountFiles,
   writer: LocalWriter,
+  generateId: () => string,
 ): SyncStore {
   function getCursor(): Cursor | null {
     return (recordsFile.get(CURSOR_KEY) as Cursor | undefined) ?? null;
@@ -59,13 +61,28 @@ export function createSyncStore(
     writeBatch(batch);
   }
 
+  /** An entry with another changeId was edited during the push, and is still pending. */
+  function findPushedEntry({ type, id, changeId }: PushResult): OutboxEntry | undefined {
+    const entry = outbox.get(type, id);
+    return entry?.record.changeId === changeId ? entry : undefined;
+  }
+
+  /** Runs before the entries are removed, so that a kill cannot leave a deletion unfinished. */
+  function* continueDeletions(results: PushResult[]): Generator<void, void> {
+    for (const result of results) {
+      const entry = findPushedEntry(result);
+      if (entry) yield* continueDeletion(entry, { records, outbox, writer, generateId });
+      yield;
+    }
+  }
+
   function applyPushResults(results: PushResult[]): void {
     const acknowledgedEntries: OutboxEntry[] = [];
     const rejectedEntries: OutboxEntry[] = [];
-    for (const { type, id, changeId, status, error = { field: '', reason: status } } of results) {
-      const entry = outbox.get(type, id);
-      // An entry with another changeId was edited during the push, and is still pending.
-      if (entry?.record.changeId !== changeId) continue;
+    for (const result of results) {
+      const entry = findPushedEntry(result);
+      if (entry === undefined) continue;
+      const { status, error = { field: '', reason: status } } = result;
       if (status === 'rejected') rejectedEntries.push({ ...entry, error });
       else acknowledgedEntries.push(entry);
     }
@@ -105,6 +122,7 @@ export function createSyncStore(
           syncVersion: getCursor()?.syncVersion ?? 0,
           checkpointId: cursor.checkpointId,
         });
+        yield* continueDeletions(pushResults);
         yield* writeInBatches(pushResults, applyPushResults);
         yield* writeInBatches(changes, batch => records.merge(batch.map(toTypedRecord)));
         writeCursor(cursor);

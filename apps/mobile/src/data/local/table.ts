@@ -4,6 +4,10 @@ import { getVisibleRecord, isVisible, listSubtree } from './hierarchy';
 import type { LocalWriter } from './localWriter';
 import type { RecordStore } from './recordStore';
 import { listParentRelations, type ParentField } from './relations';
+import { buildTombstone, computeUpdatedAt } from './versions';
+
+/** Keeps deleting a long history from freezing the screen. `continueDeletion` writes the rest. */
+const MAX_TOMBSTONES_PER_DELETE = 500;
 
 /**
  * Reads hide a record that is deleted, or whose parent is deleted or absent. They return cached
@@ -41,11 +45,8 @@ export function createTable<T extends SyncFields>(
 ): ListableTable<T, ParentField> {
   const parentRelations = listParentRelations(type);
 
-  /** An edit always beats the version that it was made on, even if the clock is behind. */
   function buildVersionFields(previous?: SyncFields): Pick<SyncFields, 'updatedAt' | 'changeId'> {
-    const minUpdatedAtMs = previous === undefined ? 0 : Date.parse(previous.updatedAt) + 1;
-    const updatedAt = new Date(Math.max(clock.now(), minUpdatedAtMs)).toISOString();
-    return { updatedAt, changeId: generateId() };
+    return { updatedAt: computeUpdatedAt(clock.now(), previous), changeId: generateId() };
   }
 
   function buildRecord(fields: RecordFields<T>, id: string, previous?: SyncFields): T {
@@ -93,12 +94,8 @@ export function createTable<T extends SyncFields>(
       const root = getPreviousVersion(id);
       if (root === undefined || root.deletedAt !== null) return;
       const deletedAt = new Date(clock.now()).toISOString();
-      writer.write(
-        listSubtree(records, { type, record: root }).map(member => ({
-          type: member.type,
-          record: { ...member.record, deletedAt, ...buildVersionFields(member.record) },
-        })),
-      );
+      const subtree = listSubtree(records, { type, record: root }, MAX_TOMBSTONES_PER_DELETE);
+      writer.write(subtree.map(member => buildTombstone(member, deletedAt, generateId())));
     },
     restore: id => savePatch(id, { deletedAt: null }),
   };

@@ -1,5 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { AppStateStatus } from 'react-native';
+import { createFakeConnectivity } from '@dev/fakes/deviceFakes';
+import { createFakeAppState } from '@dev/fakes/fakeAppState';
 import { createTestPhone } from '@/data/local/__tests__/testPhone';
 import { createTestAccount } from '@/data/sync/__tests__/testAccount';
 import { startSync } from '../startSync';
@@ -8,44 +10,31 @@ import { startSync } from '../startSync';
 export function createTestSync({ isOnline = true } = {}) {
   const account = createTestAccount();
   const phone = createTestPhone();
-  let reportConnectivity: (isOnline: boolean) => void;
-  let reportAppState: (state: AppStateStatus) => void;
-
-  async function launchSync() {
-    const controller = startSync({
-      database: phone.database,
-      postSync: account.postSync,
-      clock: phone.clock,
-      queryClient: new QueryClient(),
-      connectivity: {
-        subscribe(listener) {
-          reportConnectivity = listener;
-          listener(isOnline);
-          return jest.fn();
-        },
-      },
-      appState: {
-        addEventListener(_type, listener) {
-          reportAppState = listener;
-          return { remove: jest.fn() };
-        },
-      },
-    });
-    await jest.advanceTimersByTimeAsync(0);
-    return controller;
-  }
+  const appState = createFakeAppState();
+  const connectivity = createFakeConnectivity();
+  connectivity.setOnline(isOnline);
 
   return {
     ...account,
     phone,
-    launchSync,
+    async launchSync() {
+      const controller = startSync({
+        database: phone.database,
+        postSync: account.postSync,
+        clock: phone.clock,
+        queryClient: new QueryClient(),
+        connectivity,
+        appState,
+      });
+      await jest.advanceTimersByTimeAsync(0);
+      return controller;
+    },
     async setOnline(nextIsOnline: boolean) {
-      isOnline = nextIsOnline;
-      reportConnectivity(isOnline);
+      connectivity.setOnline(nextIsOnline);
       await jest.advanceTimersByTimeAsync(0);
     },
-    async setAppState(state: AppStateStatus) {
-      reportAppState(state);
+    async setAppState(status: AppStateStatus) {
+      appState.setStatus(status);
       await jest.advanceTimersByTimeAsync(0);
     },
     delayResponses(delayMs: number) {

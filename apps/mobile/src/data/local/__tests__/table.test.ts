@@ -99,6 +99,18 @@ describe('deletion', () => {
     ]);
   });
 
+  it('hides a long history at once, but writes only 500 tombstones', () => {
+    const { database, storage } = createTestPhone();
+    const { roster, set } = createSetWithParents(database);
+    const jumps = createJumps(database, set.id, 600);
+    storage.resetAccessCounts();
+
+    database.rosters.delete(roster.id);
+
+    expect(database.jumps.get(jumps[599]!.id)).toBeUndefined();
+    expect(storage.getAccessCounts().writeCount).toBe(2 * 500);
+  });
+
   it('keeps the session of a deleted athlete, without their sets', () => {
     const { database } = createTestPhone();
     const { athlete, session } = createSetWithParents(database);

@@ -1,11 +1,8 @@
 import type { Client } from 'pg';
 import { signUp } from '@dev/server/apiRequests';
 import type { Change } from '@/data/local/changes';
-import type { components } from '@/data/remote/api.generated';
-import { ApiError } from '@/data/remote/ApiError';
-import type { PostSync } from '../../runSync';
-
-type Schemas = components['schemas'];
+import { createAccountApi } from '@/data/remote/accountApi';
+import { createHttpClient, type Schemas } from '@/data/remote/httpClient';
 
 const ACCOUNT_TABLES = [
   'sync_checkpoints',
@@ -28,16 +25,10 @@ export async function createServerAccount(baseUrl: string, postgres: Client) {
     password: 'integration test',
   });
 
-  const postSync: PostSync = async request => {
-    const response = await fetch(`${baseUrl}/sync`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` },
-      body: JSON.stringify(request),
-    });
-    if (response.ok) return (await response.json()) as Schemas['SyncResponse'];
-    const { code, message } = (await response.json()) as Schemas['ErrorResponse'];
-    throw new ApiError(message, { kind: 'http', status: response.status, code });
-  };
+  const { postSync } = createAccountApi(createHttpClient(baseUrl), {
+    sendAuthorized: sendRequest => sendRequest(token),
+    close: jest.fn(),
+  });
 
   async function pullAllChanges() {
     const changes: Change[] = [];
