@@ -30,25 +30,22 @@ export function createCredentials(): Credentials {
   };
 }
 
-async function waitForPreview(page: Page): Promise<void> {
+async function configurePreview(page: Page): Promise<void> {
   await page.waitForFunction(() => 'airmarkPreview' in window, null, {
     timeout: LAUNCH_TIMEOUT_MS,
   });
+  await page.evaluate(apiBaseUrl => {
+    window.airmarkPreview.services.apiBaseUrl = apiBaseUrl;
+  }, getSetting('E2E_API_URL'));
 }
 
 async function launchApp(page: Page): Promise<void> {
-  await page.evaluate(apiBaseUrl => {
-    window.airmarkPreview.services.apiBaseUrl = apiBaseUrl;
-    return window.airmarkPreview.launchApp();
-  }, getSetting('E2E_API_URL'));
+  await page.evaluate(() => window.airmarkPreview.launchApp());
   await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
-/**
- * Creates an account on the server and launches the app, by default signed in and with the mat
- * connected. `records` are stored on the phone only.
- */
-export async function openApp(
+/** Creates an account on the server and fills the phone's storage. `records` stay on the phone. */
+export async function preparePhone(
   page: Page,
   { isSignedIn = true, isPersistent = false, ...phoneState }: OpenAppOptions = {},
 ): Promise<Credentials> {
@@ -62,7 +59,7 @@ export async function openApp(
   await page.goto(
     `${getSetting('E2E_PREVIEW_URL')}/?automated${isPersistent ? '' : '&memoryStorage'}`,
   );
-  await waitForPreview(page);
+  await configurePreview(page);
   // Playwright transfers one JSON string far faster than many small objects.
   await page.evaluate(
     ([auth, stateJson]) => {
@@ -71,6 +68,12 @@ export async function openApp(
     },
     [authResponse, JSON.stringify(phoneState)] as const,
   );
+  return credentials;
+}
+
+/** Launches the app on a new account, by default signed in and with the mat connected. */
+export async function openApp(page: Page, options?: OpenAppOptions): Promise<Credentials> {
+  const credentials = await preparePhone(page, options);
   await launchApp(page);
   return credentials;
 }
@@ -78,6 +81,6 @@ export async function openApp(
 /** Kills the app and launches it again. Requires `isPersistent`. */
 export async function relaunchApp(page: Page): Promise<void> {
   await page.reload();
-  await waitForPreview(page);
+  await configurePreview(page);
   await launchApp(page);
 }
