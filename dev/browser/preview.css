@@ -46,3 +46,8 @@ body {
 [data-testid='drag-handle'] {
   touch-action: none;
 }
+
+/* On a phone, smaller nested text does not make its line taller. */
+.font-measurement > span {
+  line-height: 0;
+}
