@@ -44,8 +44,6 @@ export const history = {
   firstSync: {
     title: 'Getting your sessions',
     message: 'They appear here as they download.',
-    waitingTitle: 'Your sessions haven’t downloaded yet',
-    waitingMessage: 'Airmark keeps trying. You can run a new session in the meantime.',
   },
   personalBestGain: 'Personal best {{gain}}',
   baseline: {
@@ -75,14 +73,14 @@ export const history = {
     delete: 'Delete session',
     deleteTitle: 'Delete this session?',
     deleteMessage_one:
-      'Its {{count, number}} jump is removed from bests, charts and exports on all your devices. This can’t be undone.',
+      'Its {{count, number}} jump will be removed from bests, charts and exports on all your devices. This can’t be undone.',
     deleteMessage_other:
-      'Its {{count, number}} jumps are removed from bests, charts and exports on all your devices. This can’t be undone.',
+      'Its {{count, number}} jumps will be removed from bests, charts and exports on all your devices. This can’t be undone.',
     deleted: 'Session deleted',
     openTitle: 'This session is still running',
-    openMessage: 'End the session first, then you can delete it.',
+    openMessage: 'You can delete it once you have ended it.',
     emptyTitle: 'No jumps in this session',
-    emptyMessage: 'A session without jumps doesn’t appear in History.',
+    emptyMessage: 'It no longer appears in History.',
     missingTitle: 'This session was deleted',
     missingMessage: 'Its jumps are no longer in your history.',
   },
@@ -99,14 +97,14 @@ export const history = {
     deleteJumpLabel: 'Delete jump {{index}}',
     deleteJumpTitle: 'Delete jump {{index}}?',
     deleteJumpMessage:
-      'This {{height}} jump is removed from bests, rankings, charts and exports on all your devices.',
+      'This {{height}} jump will be removed from bests, rankings, charts and exports on all your devices.',
   },
   moveSet: {
     action: 'Move set to another athlete',
     shortAction: 'Move',
     title: 'Move set to',
     subtitle: '{{jumps}} recorded under {{name}}',
-    alreadyTested: 'Has a set',
+    alreadyTested: 'Tested',
     moved: 'Set moved to {{name}}',
     noAthletesTitle: 'No one else is on this roster',
     noAthletesMessage: 'Add the athlete first, then move the set.',

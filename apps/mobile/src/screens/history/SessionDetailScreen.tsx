@@ -1,6 +1,6 @@
 import { Screen, ScreenScrollView, StatusView } from '@airmark/ui';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSessionDetail } from '@/application/history/sessionDetail';
@@ -15,15 +15,15 @@ import { SessionActions } from './components/session/SessionActions';
 import { SessionResults } from './components/session/SessionResults';
 import { SessionTitle } from './components/session/SessionTitle';
 
-export function SessionDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'SessionDetail'>): ReactElement {
+export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { sessionId, athleteId, protocolId } = route.params;
+  const { sessionId, athleteId } = route.params;
   const detail = useLocalQuery(
     useCallback((database: LocalDatabase) => getSessionDetail(database, sessionId), [sessionId]),
   );
+  const protocols = listProtocolsByUsage(detail?.results ?? []);
+  const [protocolId, setProtocolId] = useState(route.params.protocolId ?? protocols[0]?.id);
+
   if (detail === undefined) {
     return (
       <MissingRecordScreen
@@ -35,7 +35,6 @@ export function SessionDetailScreen({
     );
   }
 
-  const protocols = listProtocolsByUsage(detail.results);
   const protocol = protocols.find(({ id }) => id === protocolId) ?? protocols[0];
   return (
     <Screen header={<NavigationBar actions={<SessionActions detail={detail} />} />}>
@@ -44,7 +43,7 @@ export function SessionDetailScreen({
           detail={detail}
           protocol={protocol}
           initialAthleteId={athleteId}
-          onSelectProtocol={selectedId => navigation.setParams({ protocolId: selectedId })}
+          onSelectProtocol={setProtocolId}
         />
       ) : (
         <ScreenScrollView>

@@ -1,6 +1,8 @@
 import type { SessionInput } from '@dev/builders/historyBuilder';
 import { buildCustomProtocol } from '@dev/builders/recordBuilders';
 import { pressButton, pressControl } from '@dev/testing/interactions';
+import { listButtonLabels } from '@dev/testing/listButtonLabels';
+import { pullRemoteRecords, TOMBSTONE } from '@dev/testing/remoteRecords';
 import { screen } from '@testing-library/react-native';
 
 import { SQUAT_JUMP } from '@/domain/protocols/defaultProtocols';
@@ -9,12 +11,9 @@ import {
   buildEarlierSessions,
   buildFridaySession,
   elena,
-  listButtonLabels,
   maya,
-  pullRemoteRecords,
   renderHistory,
   sam,
-  TOMBSTONE,
   volleyball,
 } from './renderHistory';
 
@@ -118,9 +117,9 @@ describe('the first sync', () => {
     expect(screen.getByText('Getting your sessions')).toBeOnTheScreen();
   });
 
-  it('does not claim that there are no sessions while the server is unreachable', async () => {
+  it('warns that sessions may be missing while the server is unreachable', async () => {
     await renderHistory([], { configure: ({ server }) => server.setFailure('unreachable') });
 
-    expect(screen.getByText('Your sessions haven’t downloaded yet')).toBeOnTheScreen();
+    expect(screen.getByText('This phone hasn’t synced yet')).toBeOnTheScreen();
   });
 });

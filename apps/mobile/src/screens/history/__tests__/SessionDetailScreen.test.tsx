@@ -1,4 +1,6 @@
 import { pressButton, pressControl } from '@dev/testing/interactions';
+import { listButtonLabels } from '@dev/testing/listButtonLabels';
+import { pullRemoteRecords, TOMBSTONE } from '@dev/testing/remoteRecords';
 import { screen } from '@testing-library/react-native';
 
 import { DEPTH_JUMP, HURDLE_HOP, REPEATED_JUMPS } from '@/domain/protocols/defaultProtocols';
@@ -8,11 +10,8 @@ import {
   buildFridaySession,
   elena,
   hana,
-  listButtonLabels,
   maya,
-  pullRemoteRecords,
   renderFridaySession,
-  TOMBSTONE,
 } from './renderHistory';
 
 const FRIDAY_SESSION = buildFridaySession([

@@ -1,9 +1,7 @@
 import { buildHistory, type SessionInput } from '@dev/builders/historyBuilder';
 import { buildAthlete, buildRoster } from '@dev/builders/recordBuilders';
-import { toChanges, type SeedRecords } from '@dev/builders/seedRecords';
-import { pressButton, pressControl, runAction } from '@dev/testing/interactions';
-import { renderApp, TEST_ACCOUNT, type RenderedApp } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/renderApp';
 
 export const volleyball = buildRoster({ name: 'Varsity Volleyball' });
 const sprinters = buildRoster({ name: 'Sprint Group' });
@@ -22,11 +20,6 @@ export const elena = buildAthlete({
 });
 export const hana = buildAthlete({ rosterId: volleyball.id, firstName: 'Hana', lastName: 'Ito' });
 export const sam = buildAthlete({ rosterId: sprinters.id, firstName: 'Sam', lastName: 'Reed' });
-
-export const TOMBSTONE = {
-  deletedAt: '2026-03-16T19:00:00.000Z',
-  updatedAt: '2026-03-16T19:00:00.000Z',
-};
 
 /** Repeats `sets` on February 1, 2026 and the following days. */
 export function buildEarlierSessions(
@@ -61,16 +54,4 @@ export async function renderFridaySession(sessionInputs: SessionInput[], options
   const app = await renderHistory(sessionInputs, options);
   await pressButton(/Friday, Mar 13/);
   return app;
-}
-
-export async function pullRemoteRecords({ server, services }: RenderedApp, records: SeedRecords) {
-  server.pushChanges(TEST_ACCOUNT.email, toChanges(records));
-  await runAction(() => services.connectivity.setOnline(false));
-  await runAction(() => services.connectivity.setOnline(true));
-}
-
-export function listButtonLabels(name: RegExp) {
-  return screen
-    .queryAllByRole('button', { name })
-    .map(button => String(button.props.accessibilityLabel));
 }

@@ -9,7 +9,16 @@ import {
 import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
-import { buildFridaySession, elena, maya, renderFridaySession, volleyball } from './renderHistory';
+import { SQUAT_JUMP } from '@/domain/protocols/defaultProtocols';
+
+import {
+  buildFridaySession,
+  elena,
+  hana,
+  maya,
+  renderFridaySession,
+  volleyball,
+} from './renderHistory';
 
 const FRIDAY_SESSION = buildFridaySession([
   { athlete: maya, jumps: [30, 44] },
@@ -141,6 +150,23 @@ describe('moving a set', () => {
     await pressButton(/Hana Ito/);
 
     expect(screen.getByLabelText('Rank 1, Hana Ito, 44.0 cm')).toBeOnTheScreen();
+  });
+
+  it('keeps the displayed protocol when another becomes the most used', async () => {
+    await renderFridaySession([
+      buildFridaySession([
+        { athlete: maya, jumps: [44] },
+        { athlete: elena, jumps: [40] },
+        { athlete: elena, jumps: [30], protocol: SQUAT_JUMP },
+        { athlete: hana, jumps: [30], protocol: SQUAT_JUMP },
+      ]),
+    ]);
+    await pressButton(/Maya Okafor/);
+    await pressButton('Move set to another athlete');
+
+    await pressButton(/Elena Petrov/);
+
+    expect(screen.getByLabelText('Rank 1, Elena Petrov, 44.0 cm')).toBeOnTheScreen();
   });
 
   it('returns the set on undo, also after a double tap', async () => {

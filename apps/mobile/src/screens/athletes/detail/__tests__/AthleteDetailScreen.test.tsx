@@ -1,16 +1,15 @@
 import type { SessionInput } from '@dev/builders/historyBuilder';
 import { pressButton, pressControl } from '@dev/testing/interactions';
+import { listButtonLabels } from '@dev/testing/listButtonLabels';
+import { pullRemoteRecords, TOMBSTONE } from '@dev/testing/remoteRecords';
 import { screen } from '@testing-library/react-native';
 
 import { DEPTH_JUMP, HURDLE_HOP, SQUAT_JUMP } from '@/domain/protocols/defaultProtocols';
 import {
   buildEarlierSessions,
   buildFridaySession,
-  listButtonLabels,
   maya,
-  pullRemoteRecords,
   renderHistory,
-  TOMBSTONE,
 } from '@/screens/history/__tests__/renderHistory';
 
 const FRIDAY_SESSION = buildFridaySession([

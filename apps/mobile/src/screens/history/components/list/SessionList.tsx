@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FirstSyncBanner } from '@/components/FirstSyncBanner';
 import type { SessionEntry } from '@/domain/history/sessionEntry';
 import { useDateLabels } from '@/hooks/useDateLabels';
 
@@ -63,6 +64,7 @@ export function SessionList({ entries, isLoading }: SessionListProps): ReactElem
       ListHeaderComponent={
         <View className="gap-2.5">
           <PageTitle title={t('history.title')} subtitle={formatSubtitle()} />
+          <FirstSyncBanner />
           <HistoryFilters filter={filter} />
         </View>
       }

@@ -20,7 +20,7 @@ type DayTileProps = { timeMs: number };
 
 function DayTile({ timeMs }: DayTileProps): ReactElement {
   return (
-    <View className="min-w-9 items-center py-1">
+    <View className="min-w-9 items-center gap-0.5 py-1">
       <Measurement value={format(timeMs, 'd')} />
       <Text variant="overline" color="muted" maxFontSizeMultiplier={1.2}>
         {format(timeMs, 'EEE')}

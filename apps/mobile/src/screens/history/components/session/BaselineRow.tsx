@@ -49,18 +49,18 @@ export function BaselineRow({ row, onPress }: BaselineRowProps): ReactElement {
       onPress={onPress}
       className="min-h-14.5 flex-row items-center gap-2 py-2 pr-3 pl-4 active:opacity-60"
     >
-      <View className="flex-1 gap-0.5">
-        <View className="min-h-6 flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-0.5">
-          <Text variant="bodyStrong" numberOfLines={2} className="shrink">
-            {name}
-          </Text>
-          {baseline && baseline.status !== 'typical' && <BaselineBadge baseline={baseline} />}
-        </View>
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </Text>
         <Text variant="caption" color="muted">
           {caption}
         </Text>
       </View>
-      {change !== null && <Measurement value={change} unit={unit} />}
+      <View className="items-end gap-0.5">
+        {change !== null && <Measurement value={change} unit={unit} />}
+        {baseline && baseline.status !== 'typical' && <BaselineBadge baseline={baseline} />}
+      </View>
       <Icon icon={ChevronRight} size={18} color="muted" />
     </Pressable>
   );

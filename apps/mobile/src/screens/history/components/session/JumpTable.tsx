@@ -1,5 +1,6 @@
-import { IconButton, Measurement, Text, type TextColor } from '@airmark/ui';
+import { Icon, IconButton, Measurement, Text, type TextColor } from '@airmark/ui';
 import Trash from 'lucide-react-native/icons/trash';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ function HeaderRow(): ReactElement {
   const { t } = useTranslation();
   const { getUnit } = useMetricFormat();
   return (
-    <View aria-hidden className="flex-row pr-11 pb-1.5 pl-6">
+    <View aria-hidden className="flex-row pt-1 pr-11 pb-1.5 pl-6">
       {METRICS.map(metric => (
         <Text
           key={metric}
@@ -66,7 +67,10 @@ function JumpRow({ jump, isExcluded, personalBestMetric, onDelete }: JumpRowProp
           {jump.index}
         </Text>
         {cells.map(({ metric, value }) => (
-          <View key={metric} className="flex-1 items-end">
+          <View key={metric} className="flex-1 flex-row items-center justify-end gap-1">
+            {metric === personalBestMetric && (
+              <Icon icon={Trophy} size={12} color="personal-best" />
+            )}
             <Measurement
               size="tile"
               value={formatParts(metric, value).value}

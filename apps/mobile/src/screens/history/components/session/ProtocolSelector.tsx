@@ -49,7 +49,7 @@ export function ProtocolSelector({
           {protocol.name}
         </Text>
       )}
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" className="shrink-0">
         {t('common.jumpCount', { count: jumpCount })}
       </Text>
       {isPickerOpen && (
