@@ -85,3 +85,20 @@ it('writes nothing at the launch after a repair', () => {
 
   expect(phone.storage.getAccessCounts().writeCount).toBe(0);
 });
+
+it.each([0, 1, 2, 3])(
+  'survives a kill that empties the file being written, %i writes into an outbox repair',
+  afterCount => {
+    const { phone, setId, jumpKey } = createPhoneWithTwoJumps();
+    const { storage } = phone;
+    // This write stops after the outbox, so the repair has to write to both files.
+    storage.failWrites({ afterCount: 1 });
+    expect(() => phone.database.sets.update(setId, { state: 'running' })).toThrow('write failure');
+    storage.corruptStore(OUTBOX_STORE_ID, key => key === jumpKey);
+
+    storage.failWrites({ afterCount, onFirstFailure: storeId => storage.corruptStore(storeId) });
+    expect(() => phone.openDatabase()).toThrow('write failure');
+
+    expect(listAirTimes(phone.relaunch(), setId)).toEqual([500, 500]);
+  },
+);
