@@ -14,7 +14,7 @@ type SyncResponse = components['schemas']['SyncResponse'];
 /** Records written between two yields. */
 const BATCH_SIZE = 25;
 
-export type FailedChange = { change: Change; error: RejectionError };
+type FailedChange = { change: Change; error: RejectionError };
 
 /** The side of the local database that sync uses. Its generators yield between write batches. */
 export type SyncStore = {

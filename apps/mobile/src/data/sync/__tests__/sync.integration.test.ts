@@ -21,7 +21,8 @@ import { stepsArbitrary } from './simulation/steps';
 
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 30);
-const SERVER_START_TIMEOUT_MS = 300_000;
+/** Starting compiles the server, and dropping its database waits for a PostgreSQL checkpoint. */
+const SERVER_HOOK_TIMEOUT_MS = 300_000;
 /** Includes time to shrink a failing scenario. */
 const PROPERTY_TIMEOUT_MS = 300_000 + SEED_COUNT * 2000;
 
@@ -34,12 +35,12 @@ beforeAll(async () => {
   server = await startTestServer();
   postgres = new Client({ connectionString: server.databaseUrl });
   await postgres.connect();
-}, SERVER_START_TIMEOUT_MS);
+}, SERVER_HOOK_TIMEOUT_MS);
 
 afterAll(async () => {
   await postgres?.end();
   await server?.stop();
-});
+}, SERVER_HOOK_TIMEOUT_MS);
 
 function listStoredRecords({ storage }: TestPhone) {
   return [...openAccountFiles(storage, ACCOUNT_ID).records.scanRecords()].map(
