@@ -72,7 +72,7 @@ export const mat = {
     },
     scanFailed: {
       title: 'Couldn’t look for mats',
-      message: 'Turn Bluetooth off and on, then search again.',
+      message: 'Turn Bluetooth off and on in your phone’s settings, then search again.',
     },
     scanning: {
       title: 'Looking for mats',
@@ -84,7 +84,7 @@ export const mat = {
     },
     noneFound: {
       title: 'No mats found',
-      message: 'Check that the mat is switched on and close by.',
+      message: 'Check that the mat is on and close by.',
     },
     connecting: {
       title: 'Connecting to {{name}}',
@@ -108,7 +108,7 @@ export const mat = {
     },
     range: {
       title: 'Move closer',
-      message: 'Keep this phone within a few steps of the mat.',
+      message: 'Stay within a few steps of the mat.',
     },
     otherDevice: {
       title: 'Disconnect other devices',

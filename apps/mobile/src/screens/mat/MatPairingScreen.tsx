@@ -1,7 +1,7 @@
 import { Banner, Button, Screen, ScreenScrollView } from '@airmark/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { NavigationBar } from '@/components/NavigationBar';
 import type { ScreenProps } from '@/screens/ScreenProps';
@@ -22,12 +22,17 @@ const PHASES_WITH_LIST: readonly PairingPhase[] = [
   'connected',
 ];
 
+/** In points at the default text size. In a shorter window the large icon would push the list out of view. */
+const MIN_HEIGHT_FOR_LARGE_ICON = 660;
+
 export function MatPairingScreen({ navigation, route }: ScreenProps<'MatPairing'>): ReactElement {
   const { t } = useTranslation();
   const { continuesToSetup, protocolId } = route.params ?? {};
   const phase = usePairing();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
   const hasList = PHASES_WITH_LIST.includes(phase);
+  const isCompact = hasList && height / fontScale < MIN_HEIGHT_FOR_LARGE_ICON;
 
   useEffect(() => {
     if (continuesToSetup && phase === 'connected') {
@@ -64,7 +69,7 @@ export function MatPairingScreen({ navigation, route }: ScreenProps<'MatPairing'
           />
         )}
         <View className={hasList ? 'pt-3' : 'grow'}>
-          <PairingStatus phase={phase} />
+          <PairingStatus phase={phase} isCompact={isCompact} />
           {hasList && <NearbyMats />}
         </View>
       </ScreenScrollView>

@@ -33,9 +33,9 @@ const APPEARANCE_BY_PHASE: Record<
   connected: { icon: BluetoothConnected, tone: 'success' },
 };
 
-type PairingStatusProps = { phase: PairingPhase };
+type PairingStatusProps = { phase: PairingPhase; isCompact: boolean };
 
-export function PairingStatus({ phase }: PairingStatusProps): ReactElement {
+export function PairingStatus({ phase, isCompact }: PairingStatusProps): ReactElement {
   const { t } = useTranslation();
   const name = useMatState(state => state.mat?.name) ?? t('mat.unnamed');
   const title = t(`mat.phases.${phase}.title`, { name });
@@ -44,6 +44,7 @@ export function PairingStatus({ phase }: PairingStatusProps): ReactElement {
   return (
     <StatusView
       {...APPEARANCE_BY_PHASE[phase]}
+      isCompact={isCompact}
       title={title}
       message={t(`mat.phases.${phase}.message`)}
     >
