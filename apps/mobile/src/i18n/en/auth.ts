@@ -22,7 +22,7 @@ export const auth = {
   },
   requestReset: {
     title: 'Reset your password',
-    subtitle: 'Enter your email and we’ll send you a 6-digit code.',
+    subtitle: 'We’ll email you a 6-digit code.',
     submit: 'Send code',
   },
   confirmReset: {

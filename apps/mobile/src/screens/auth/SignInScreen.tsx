@@ -1,7 +1,7 @@
 import { Banner, BrandMark, Button } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -16,8 +16,11 @@ import type { ScreenProps } from '@/screens/ScreenProps';
 
 import { AuthForm } from './components/AuthForm';
 
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const auth = useAuth();
   const authState = useAuthState();
   const expiredEmail = authState.status === 'signedOut' ? authState.expiredEmail : undefined;
@@ -33,7 +36,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     <AuthForm
       form={form}
       logo={
-        <View className="max-h-30 grow justify-end">
+        <View className={isTallWindow ? 'pt-14' : 'pt-0'}>
           <BrandMark />
         </View>
       }

@@ -42,13 +42,13 @@ export function AuthForm({
     >
       <ScreenScrollView>
         {logo}
-        <View className="gap-2.5 pt-2 pb-5">
+        <View className="gap-2.5 pt-2 pb-4">
           <Text role="heading" variant="title">
             {title}
           </Text>
           <Text color="muted">{subtitle}</Text>
         </View>
-        <View className="grow gap-4">{children}</View>
+        <View className="gap-4">{children}</View>
       </ScreenScrollView>
     </Screen>
   );
