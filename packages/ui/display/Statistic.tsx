@@ -21,8 +21,8 @@ export function Statistic({
 }: StatisticProps): ReactElement {
   const accessibleName = [`${label}: ${value} ${unit ?? ''}`.trim(), ...captions].join(', ');
   return (
-    <View accessible role="group" aria-label={accessibleName} className="max-w-full grow">
-      <Text variant="overline" color="muted" className="mb-1">
+    <View accessible role="group" aria-label={accessibleName} className="max-w-full grow gap-0.5">
+      <Text variant="overline" color="muted" className="mb-0.5">
         {label}
       </Text>
       <Measurement value={value} unit={unit} size={size} />
