@@ -1,6 +1,6 @@
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { buildResults, type AthleteResult } from '@/domain/history/athleteResult';
-import { sortNewestFirst } from '@/domain/history/chronology';
+import { sortNewestFirst, sortOldestFirst } from '@/domain/history/chronology';
 import { groupByKey } from '@/domain/history/groupByKey';
 import { buildRosterTrend, TREND_SESSION_COUNT, type RosterTrend } from '@/domain/history/trends';
 import type { JumpSet } from '@/domain/records/records';
@@ -24,9 +24,9 @@ function* loadResults(
   sets: readonly JumpSet[],
 ): Generator<void, AthleteResult[]> {
   const results: AthleteResult[] = [];
-  for (const sessionSets of groupByKey(sets, set => set.sessionId)) {
+  for (const group of groupByKey(sets, set => `${set.sessionId}/${set.athleteId}`)) {
     yield;
-    results.push(...readResults(database, sessionSets[0].sessionId, sessionSets));
+    results.push(...readResults(database, group[0].sessionId, group));
   }
   return results.sort((left, right) => left.startedAtMs - right.startedAtMs);
 }
@@ -34,6 +34,14 @@ function* loadResults(
 /** Every result of a session, in the order in which the athletes jumped. */
 export function listSessionResults(database: LocalDatabase, sessionId: string): AthleteResult[] {
   return readResults(database, sessionId, database.sets.listBy('sessionId', sessionId));
+}
+
+/** The results of `listSessionResults`, read in steps and grouped by athlete. */
+export function loadSessionResults(
+  database: LocalDatabase,
+  sessionId: string,
+): Generator<void, AthleteResult[]> {
+  return loadResults(database, sortOldestFirst(database.sets.listBy('sessionId', sessionId)));
 }
 
 /** Reads the jumps of this one result only. Returns undefined until the athlete has a jump. */
@@ -81,8 +89,7 @@ export function* loadRosterTrend(
 ): Generator<void, RosterTrend | null> {
   const resultsBySession: AthleteResult[][] = [];
   for (const session of sortNewestFirst(database.sessions.listBy('rosterId', rosterId))) {
-    yield;
-    const results = listSessionResults(database, session.id);
+    const results = yield* loadSessionResults(database, session.id);
     if (results.length > 0) resultsBySession.unshift(results);
     if (resultsBySession.length === TREND_SESSION_COUNT) break;
   }

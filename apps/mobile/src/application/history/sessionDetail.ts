@@ -6,7 +6,7 @@ import { findPersonalBest, type PersonalBest } from '@/domain/history/personalBe
 import { computeTotals, type ResultTotals } from '@/domain/history/resultTotals';
 import type { Athlete, Roster, Session } from '@/domain/records/records';
 
-import { listSessionResults, loadEarlierResults } from './resultQueries';
+import { listSessionResults, loadEarlierResults, loadSessionResults } from './resultQueries';
 
 export type SessionDetail = {
   session: Session;
@@ -38,9 +38,7 @@ export function* loadSessionTotals(
   database: LocalDatabase,
   sessionId: string,
 ): Generator<void, ResultTotals> {
-  const results = listSessionResults(database, sessionId);
-  yield;
-  return computeTotals(results);
+  return computeTotals(yield* loadSessionResults(database, sessionId));
 }
 
 /** The comparison of each result of one protocol in a session, by athlete id. */
@@ -51,7 +49,8 @@ export function* loadComparisons(
 ): Generator<void, ReadonlyMap<string, ResultComparison>> {
   const { units } = getSettings(database);
   const comparisons = new Map<string, ResultComparison>();
-  for (const result of filterByProtocol(listSessionResults(database, sessionId), protocolId)) {
+  const results = yield* loadSessionResults(database, sessionId);
+  for (const result of filterByProtocol(results, protocolId)) {
     const { athleteId } = result;
     const earlierResults = yield* loadEarlierResults(database, {
       sessionId,

@@ -6,8 +6,8 @@ import type { Protocol } from '@/domain/protocols/protocol';
 
 import { readVisibleSets } from './recordedSets';
 
-/** Enough rows to fill a tablet's screen. */
-const FIRST_PAGE_SIZE = 16;
+/** Enough rows to fill a phone's screen. */
+const FIRST_PAGE_SIZE = 8;
 
 /** Usually reads the jumps of only one set for each protocol. */
 function listSessionProtocols(database: LocalDatabase, sessionId: string): Protocol[] {
