@@ -73,7 +73,7 @@ export const rosters = {
     subtitle: 'One athlete on each line',
     label: 'Names',
     placeholder: 'Maya Okafor\nReed, Sam\n#14 Hana Ito',
-    hint: 'Spreadsheet columns work too, with or without a header.',
+    hint: 'Columns from a spreadsheet work too.',
     fromClipboard: 'Paste from clipboard',
     check: 'Check names',
     errors: {

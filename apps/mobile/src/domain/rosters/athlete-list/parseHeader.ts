@@ -22,6 +22,10 @@ const BIB_LABELS = [
     ' ',
   ),
 ];
+const ANY_NAME_LABEL_PATTERN = new RegExp(
+  [...FIRST_NAME_LABELS, ...LAST_NAME_LABELS, ...FULL_NAME_LABELS].join('|'),
+  'i',
+);
 const OTHER_LABEL_PATTERN =
   /^(age|birthdate|class|club|dateofbirth|dob|email|event|gender|grade|group|height|ht|id|mass|notes?|phone|pos|position|school|sex|sport|team|weight|wt|year|yr)$/;
 
@@ -50,6 +54,8 @@ function findNameColumns(labels: string[]): ColumnLayout | null {
 
 /** Returns the layout that a header row declares, or null if `cells` are not a header. */
 export function parseHeader(cells: string[]): ColumnLayout | null {
+  // Folding every cell of every row would take most of the time of a large import.
+  if (!cells.some(cell => ANY_NAME_LABEL_PATTERN.test(cell))) return null;
   const labels = cells.map(foldLabel);
   const nameColumns = findNameColumns(labels);
   if (nameColumns === null) return null;

@@ -68,7 +68,11 @@ export function AthleteList({ athletes, trend, header }: AthleteListProps): Reac
             )}
           </>
         }
-        ListEmptyComponent={<NoAthleteMatches />}
+        ListEmptyComponent={
+          <View className="pt-6">
+            <NoAthleteMatches />
+          </View>
+        }
         renderItem={({ item, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
             {renderRow(item)}

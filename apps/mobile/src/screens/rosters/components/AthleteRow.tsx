@@ -42,11 +42,13 @@ export function AthleteRow({ athlete, trend, onPress }: AthleteRowProps): ReactE
       title={<AthleteName athlete={athlete} />}
       trailing={
         latestResult && (
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row items-center gap-1">
             {width / fontScale >= MIN_WINDOW_WIDTH_FOR_SPARKLINE && (
               <Sparkline values={bests} width={50} height={28} />
             )}
-            <ResultValue {...latestResult} />
+            <View className="min-w-16 items-end">
+              <ResultValue {...latestResult} />
+            </View>
           </View>
         )
       }

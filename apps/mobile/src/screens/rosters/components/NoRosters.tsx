@@ -5,9 +5,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstSyncBanner } from '@/components/FirstSyncBanner';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-
-import { FirstSyncBanner } from './FirstSyncBanner';
 
 type NoRostersProps = { onCreate: () => void };
 

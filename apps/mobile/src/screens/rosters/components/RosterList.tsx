@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RosterSummary } from '@/application/rosters/rosterQueries';
+import { FirstSyncBanner } from '@/components/FirstSyncBanner';
+import { joinCaption } from '@/components/results/joinText';
 import type { Roster } from '@/domain/records/records';
 
-import { FirstSyncBanner } from './FirstSyncBanner';
 import { RosterCard } from './RosterCard';
 import { RosterMenu, type RosterMenuStep } from './RosterMenu';
 
@@ -22,10 +23,10 @@ export function RosterList({ summaries, onOpen, onCreate }: RosterListProps): Re
   const [menu, setMenu] = useState<{ rosterId: string; step: RosterMenuStep }>();
   const menuSummary = summaries.find(({ roster }) => roster.id === menu?.rosterId);
   const athleteCount = summaries.reduce((total, summary) => total + summary.athleteCount, 0);
-  const subtitle = [
+  const subtitle = joinCaption([
     t('rosters.rosterCount', { count: summaries.length }),
     t('common.athleteCount', { count: athleteCount }),
-  ].join(' · ');
+  ]);
 
   return (
     <>

@@ -1,15 +1,16 @@
 import { Button, Dialog } from '@airmark/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { BIB_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/athletes/athleteInputProps';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { createIdentitySchema, toIdentityFormValues } from '@/domain/rosters/athleteForm';
 import type { LineCorrection, PreviewRow } from '@/domain/rosters/importPreview';
+import { suggestAthlete } from '@/domain/rosters/suggestAthlete';
 import { useAthleteFormMessages } from '@/hooks/useAthleteFormMessages';
 
 import { formatExcerpt } from './formatExcerpt';
@@ -28,7 +29,7 @@ export function CorrectLineDialog({
   const { t } = useTranslation();
   const messages = useAthleteFormMessages();
   const { control, handleSubmit, getValues, setValue } = useForm({
-    defaultValues: toIdentityFormValues('athlete' in row ? row.athlete : undefined),
+    defaultValues: toIdentityFormValues('athlete' in row ? row.athlete : suggestAthlete(row.text)),
     resolver: zodResolver(createIdentitySchema(messages)),
   });
 
@@ -76,25 +77,23 @@ export function CorrectLineDialog({
           />
         }
       />
-      <View className="flex-row items-end gap-3">
-        <FormTextField
-          {...BIB_INPUT_PROPS}
-          control={control}
-          name="bib"
-          label={t('athletes.form.bib')}
-          placeholder={t('athletes.form.optional')}
-          className="flex-1"
+      <FormTextField
+        {...BIB_INPUT_PROPS}
+        control={control}
+        name="bib"
+        label={t('athletes.form.bib')}
+        placeholder={t('athletes.form.optional')}
+      />
+      {(row.kind === 'included' || row.kind === 'unreadable') && (
+        <Button
+          variant="link"
+          size="small"
+          icon={UserMinus}
+          label={t('rosters.correction.exclude')}
+          onPress={() => onCorrect(null)}
+          className="-my-2"
         />
-        {(row.kind === 'included' || row.kind === 'unreadable') && (
-          <Button
-            variant="link"
-            size="medium"
-            label={t('rosters.correction.exclude')}
-            onPress={() => onCorrect(null)}
-            className="flex-1"
-          />
-        )}
-      </View>
+      )}
     </Dialog>
   );
 }

@@ -57,49 +57,44 @@ export function NamePreviewSheet({
   const unreadableCount = rows.filter(row => row.kind === 'unreadable').length;
 
   return (
-    <>
-      <ListSheet<PreviewRow>
-        title={t('rosters.preview.title')}
-        subtitle={t('rosters.preview.subtitle', { count: rows.length })}
-        action={
-          <IconButton icon={Pencil} label={t('rosters.preview.editText')} onPress={onEditText} />
-        }
-        hasUnsavedChanges
-        onClose={onClose}
-        list={{
-          data: rows,
-          keyExtractor: row => String(row.lineNumber),
-          ListHeaderComponent: (
-            <PreviewNotices
-              unreadableCount={unreadableCount}
-              ignoredColumns={list.ignoredColumns}
-            />
-          ),
-          ListEmptyComponent: <Banner message={t('rosters.paste.errors.noNames')} />,
-          renderItem: ({ item, index }) => (
-            <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
-              <PreviewListRow row={item} onPress={() => setSelectedRow(item)} />
-            </ListGroupItem>
-          ),
-        }}
-        footer={
-          <Button
-            label={t('rosters.preview.add', { count: athletes.length })}
-            isDisabled={athletes.length === 0}
-            onPress={() => onAdd(athletes)}
-          />
-        }
-      >
-        <SegmentedControl
-          label={t('rosters.preview.nameOrder.label')}
-          options={NAME_ORDERS.map(value => ({
-            value,
-            label: t(`rosters.preview.nameOrder.${value}`),
-          }))}
-          value={draft.nameOrder}
-          onChange={nameOrder => onChangeDraft({ ...draft, nameOrder })}
+    <ListSheet<PreviewRow>
+      title={t('rosters.preview.title')}
+      subtitle={t('rosters.preview.subtitle', { count: rows.length })}
+      action={
+        <IconButton icon={Pencil} label={t('rosters.preview.editText')} onPress={onEditText} />
+      }
+      hasUnsavedChanges
+      onClose={onClose}
+      list={{
+        data: rows,
+        keyExtractor: row => String(row.lineNumber),
+        ListHeaderComponent: (
+          <PreviewNotices unreadableCount={unreadableCount} ignoredColumns={list.ignoredColumns} />
+        ),
+        ListEmptyComponent: <Banner message={t('rosters.paste.errors.noNames')} />,
+        renderItem: ({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
+            <PreviewListRow row={item} onPress={() => setSelectedRow(item)} />
+          </ListGroupItem>
+        ),
+      }}
+      footer={
+        <Button
+          label={t('rosters.preview.add', { count: athletes.length })}
+          isDisabled={athletes.length === 0}
+          onPress={() => onAdd(athletes)}
         />
-      </ListSheet>
+      }
+    >
+      <SegmentedControl
+        label={t('rosters.preview.nameOrder.label')}
+        options={NAME_ORDERS.map(value => ({
+          value,
+          label: t(`rosters.preview.nameOrder.${value}`),
+        }))}
+        value={draft.nameOrder}
+        onChange={nameOrder => onChangeDraft({ ...draft, nameOrder })}
+      />
       {selectedRow && (
         <CorrectLineDialog
           row={selectedRow}
@@ -110,6 +105,6 @@ export function NamePreviewSheet({
           onCancel={() => setSelectedRow(null)}
         />
       )}
-    </>
+    </ListSheet>
   );
 }
