@@ -77,10 +77,7 @@ test('interruptions', async ({ page }) => {
   await sendJumps(page, [552, 584]);
   await pressButton(page, 'Pause');
   await captureScreen(page, 'live-paused');
-  await page.evaluate(() => {
-    window.airmarkPreview.services.mat.setInRange(false);
-    window.airmarkPreview.services.mat.dropLink();
-  });
+  await page.evaluate(() => window.airmarkPreview.services.mat.setInRange(false));
   await captureScreen(page, 'live-reconnecting');
   await page.clock.fastForward(30_000);
   await captureScreen(page, 'live-reconnect-failed');

@@ -13,6 +13,7 @@ test('order and targets', async ({ page }) => {
   await pressButton(page, 'Start session');
   await page.getByRole('checkbox').nth(2).click();
   await page.getByRole('button', { name: 'Personal target for' }).nth(1).click();
+  await valueField.click();
   await valueField.fill('420');
   await pressButton(page, 'Save target');
   await captureScreen(page, 'setup-target-error');
@@ -29,10 +30,7 @@ test('order and targets', async ({ page }) => {
   await captureScreen(page, 'setup-targets');
   await pressButton(page, 'Done');
   await captureScreen(page, 'setup');
-  await page.evaluate(() => {
-    window.airmarkPreview.services.mat.setInRange(false);
-    window.airmarkPreview.services.mat.dropLink();
-  });
+  await page.evaluate(() => window.airmarkPreview.services.mat.setInRange(false));
   await captureScreen(page, 'setup-no-mat');
 });
 

@@ -68,7 +68,7 @@ export async function endSession(page: Page): Promise<void> {
 }
 
 async function emitEvents(page: Page, events: MatEvent[]): Promise<void> {
-  matTimeMsByPage.set(page, events.at(-1)?.t ?? 0);
+  events.forEach(({ t }) => matTimeMsByPage.set(page, t));
   await page.evaluate(list => window.airmarkPreview.services.mat.emitEvents(list), events);
 }
 

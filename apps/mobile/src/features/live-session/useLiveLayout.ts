@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_TABLET_SIDE = 600;
 const MIN_REGULAR_HEIGHT = 700;
-const MIN_REGULAR_WIDTH = 360;
-const MAX_SIDE_PANE_FRACTION = 0.48;
+const MIN_REGULAR_PANE_WIDTH = 320;
+const MAX_SIDE_PANE_FRACTION = 0.5;
 
 /** In points. `splitReservedHeight` is what the main pane needs besides the live number. */
 const SIZES = {
@@ -21,14 +21,14 @@ const SIZES = {
     sidePaneWidth: 320,
     splitReservedHeight: 250,
   },
-  large: { valueFontSize: 320, targetBarHeight: 40, sidePaneWidth: 360, splitReservedHeight: 420 },
+  large: { valueFontSize: 320, targetBarHeight: 40, sidePaneWidth: 360, splitReservedHeight: 400 },
 };
 
 type LiveLayout = {
   /** Two panes side by side, in landscape. */
   isSplit: boolean;
   scale: keyof typeof SIZES;
-  /** The controls have no room for icons. */
+  /** A small phone or large text leaves no room for icons and full-size statistics. */
   isNarrow: boolean;
   margin: number;
   mainPaneWidth: number;
@@ -50,14 +50,15 @@ export function useLiveLayout(): LiveLayout {
   const sizes = SIZES[scale];
   const isSplit = window.width > window.height;
   const margin = scale === 'large' ? 2 * SCREEN_MARGIN : SCREEN_MARGIN;
-  const width = window.width - insets.left - insets.right - 2 * margin;
+  const width = window.width - Math.max(insets.left, margin) - Math.max(insets.right, margin);
   const height = window.height - insets.top - insets.bottom;
   const sidePaneWidth = Math.min(sizes.sidePaneWidth, width * MAX_SIDE_PANE_FRACTION);
-  const controlsWidth = isSplit ? sidePaneWidth : width;
+  const isNarrow = (isSplit ? sidePaneWidth : width) < MIN_REGULAR_PANE_WIDTH * window.fontScale;
+  const phoneStatisticSize = isNarrow ? 'row' : 'statistic';
   return {
     isSplit,
     scale,
-    isNarrow: controlsWidth + 2 * SCREEN_MARGIN < MIN_REGULAR_WIDTH * window.fontScale,
+    isNarrow,
     margin,
     mainPaneWidth: isSplit ? width - sidePaneWidth - margin : width,
     sidePaneWidth,
@@ -65,6 +66,6 @@ export function useLiveLayout(): LiveLayout {
       ? Math.max(SIZES.compact.valueFontSize, height - sizes.splitReservedHeight)
       : sizes.valueFontSize,
     targetBarHeight: sizes.targetBarHeight,
-    statisticSize: scale === 'large' ? 'large' : 'statistic',
+    statisticSize: scale === 'large' ? 'large' : phoneStatisticSize,
   };
 }

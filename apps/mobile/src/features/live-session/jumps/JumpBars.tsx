@@ -10,8 +10,10 @@ import { useMetricFormat } from '@/hooks/useMetricFormat';
 
 import { TARGET_APPEARANCE } from '../targets/targetAppearance';
 
-/** The smallest bar, in points, that has room for its value. */
-const MIN_LABELED_BAR = { width: 29, height: 24 };
+/** In points. A narrower bar has no room for its value. */
+const MIN_LABELED_BAR_WIDTH = 29;
+const MIN_LABEL_FONT_SIZE = 14;
+const LABEL_SIZE_RATIO = 0.25;
 
 type JumpBarsProps = {
   jumps: readonly Jump[];
@@ -34,7 +36,11 @@ export function JumpBars({ jumps, metric, targets, width, height }: JumpBarsProp
   });
   const pointsPerUnit = (height - 1) / Math.max(target?.value ?? 0, ...bars.map(bar => bar.value));
   const targetY = target && height - target.value * pointsPerUnit;
-  const hasWideBars = width / bars.length >= MIN_LABELED_BAR.width;
+  const hasWideBars = width / bars.length >= MIN_LABELED_BAR_WIDTH;
+  const labelFontSize = Math.max(
+    MIN_LABEL_FONT_SIZE,
+    Math.min(width / bars.length, height) * LABEL_SIZE_RATIO,
+  );
 
   return (
     <View
@@ -48,11 +54,11 @@ export function JumpBars({ jumps, metric, targets, width, height }: JumpBarsProp
           className="flex-1 items-center justify-end rounded-md"
           style={{ height: value * pointsPerUnit, backgroundColor: color }}
         >
-          {hasWideBars && value * pointsPerUnit >= MIN_LABELED_BAR.height && (
+          {hasWideBars && value * pointsPerUnit >= 2 * labelFontSize && (
             <View className="pb-1.5">
               <Measurement
                 value={formatParts(metric, value).value}
-                size={bars.length > 5 ? 'bar' : 'tile'}
+                size={labelFontSize}
                 color="background"
               />
             </View>

@@ -30,7 +30,7 @@ export const JumpRow = memo(function JumpRow({
           {jump.index}
         </Text>
         <Measurement {...primary} color={marks.isExcluded ? 'muted' : 'foreground'} />
-        <Text variant="caption" color="muted" className="flex-1">
+        <Text variant="caption" color="muted" numberOfLines={2} className="flex-1">
           {details}
         </Text>
         {marks.isExcluded && <Badge label={t('live.jumps.excluded')} />}

@@ -11,9 +11,9 @@ import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 import { useLiveLayout } from '../useLiveLayout';
 
 const ILLUSTRATION_CLASS_NAMES = {
-  compact: 'max-h-40 w-full flex-1',
-  regular: 'max-h-46 min-h-16 w-full flex-1',
-  large: 'max-h-80 min-h-16 w-full flex-1',
+  compact: 'max-h-40 min-h-16 w-full flex-1',
+  regular: 'mb-3 max-h-46 min-h-16 w-full flex-1',
+  large: 'mb-3 max-h-80 min-h-16 w-full flex-1',
 };
 
 /** Empty until the first event, because a mat reports only changes. */

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PersonalBestBadge } from '@/components/results/PersonalBestBadge';
+import { PersonalBestBadge, ShortPersonalBestBadge } from '@/components/results/PersonalBestBadge';
+import { SetStatistics } from '@/components/results/SetStatistics';
 import { listCountedJumps } from '@/domain/metrics/countedJumps';
 import { getMetricValue, type Metric } from '@/domain/metrics/metric';
 import { summarizeSet } from '@/domain/metrics/setSummary';
@@ -18,7 +19,6 @@ import { TargetBars } from '../targets/TargetBars';
 import { useLiveLayout } from '../useLiveLayout';
 import type { SetView } from '../useSetView';
 import { RankBadge } from './RankBadge';
-import { SetStatistics } from './SetStatistics';
 
 const CARD_PADDING = 18;
 const VALUE_WIDTH_FRACTION = 0.7;
@@ -47,7 +47,7 @@ type SummaryCardProps = { view: SetView };
 
 export function SummaryCard({ view }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
-  const { mainPaneWidth, maxValueFontSize, statisticSize, isSplit } = useLiveLayout();
+  const { mainPaneWidth, maxValueFontSize, statisticSize, isSplit, isNarrow } = useLiveLayout();
   const { protocol, recordedSet, targets, personalBest } = view;
   const summary = recordedSet && summarizeSet(recordedSet);
   const countedJumps = recordedSet ? listCountedJumps(recordedSet) : [];
@@ -72,12 +72,17 @@ export function SummaryCard({ view }: SummaryCardProps): ReactElement {
       className={`justify-between gap-2.5 ${isSplit ? 'grow' : ''}`}
       style={{ padding: CARD_PADDING }}
     >
-      <View className="-mb-2.5 min-h-6 flex-row flex-wrap items-center gap-1.5">
-        <Text variant="overline" color="muted" className="grow">
+      <View className="-mb-2.5 min-h-6 flex-row items-center gap-1.5">
+        <Text variant="overline" color="muted" maxFontSizeMultiplier={1.4} className="flex-1">
           {t(`metrics.best.${metric}`)}
         </Text>
-        {personalBest && <PersonalBestBadge personalBest={personalBest} />}
         <RankBadge view={view} />
+        {personalBest &&
+          (isNarrow ? (
+            <ShortPersonalBestBadge />
+          ) : (
+            <PersonalBestBadge personalBest={personalBest} />
+          ))}
       </View>
       {countedJumps.length === 1 ? (
         <>
@@ -114,7 +119,7 @@ export function SummaryCard({ view }: SummaryCardProps): ReactElement {
             width={width}
             height={maxValueFontSize * BARS_HEIGHT_RATIO}
           />
-          <SetStatistics summary={summary} protocol={protocol} />
+          <SetStatistics summary={summary} protocol={protocol} size={statisticSize} />
         </>
       )}
     </Card>

@@ -111,8 +111,7 @@ describe('a fault', () => {
   async function renderWithLostLink() {
     const app = await renderLiveSession();
     await app.sendEvents('T0 L500');
-    app.services.mat.setInRange(false);
-    await runAction(() => app.services.mat.dropLink());
+    await runAction(() => app.services.mat.setInRange(false));
     return app;
   }
 

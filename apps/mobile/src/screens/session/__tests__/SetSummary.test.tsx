@@ -1,24 +1,18 @@
 import { buildSquad } from '@dev/builders/buildSquad';
-import { buildJump, buildSession, buildSet } from '@dev/builders/recordBuilders';
+import { buildHistory, type SessionInput } from '@dev/builders/historyBuilder';
 import { doubleTapButton, pressButton, runAction } from '@dev/testing/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listJumpRows, renderLiveSession, THREE_JUMPS } from './sessionSteps';
 
 /** One earlier session per air time, each with one jump by Maya. */
-function buildHistory(airTimesMs: number[]) {
+function buildEarlierSessions(airTimesMs: number[]) {
   const squad = buildSquad();
-  const sessions = airTimesMs.map((_, index) =>
-    buildSession({
-      rosterId: squad.rosters[0].id,
-      startedAt: `2026-03-0${index + 1}T15:00:00.000Z`,
-    }),
-  );
-  const sets = sessions.map(({ id }) =>
-    buildSet({ sessionId: id, athleteId: squad.athletes[0]!.id }),
-  );
-  const jumps = sets.map(({ id }, index) => buildJump({ setId: id, airMs: airTimesMs[index] }));
-  return { ...squad, sessions, sets, jumps };
+  const sessions = airTimesMs.map((airMs, index): SessionInput => ({
+    startedAt: `2026-03-0${index + 1}T15:00:00.000Z`,
+    sets: [{ athlete: squad.athletes[0]!, jumps: [{ airMs }] }],
+  }));
+  return { ...squad, ...buildHistory(sessions) };
 }
 
 it('shows the best, the mean and the fatigue index', async () => {
@@ -80,14 +74,14 @@ describe('a double tap on Redo', () => {
 
 describe('with earlier sessions', () => {
   it('shows the best and last result before the first jump', async () => {
-    await renderLiveSession(buildHistory([520, 500]));
+    await renderLiveSession(buildEarlierSessions([520, 500]));
 
     expect(screen.getByLabelText('Best: 33.2 cm')).toBeOnTheScreen();
     expect(screen.getByLabelText('Last time: 30.7 cm')).toBeOnTheScreen();
   });
 
   it('marks a personal best when it lands', async () => {
-    const { sendEvents } = await renderLiveSession(buildHistory([500]));
+    const { sendEvents } = await renderLiveSession(buildEarlierSessions([500]));
 
     await sendEvents('T0 L510');
 
@@ -95,7 +89,7 @@ describe('with earlier sessions', () => {
   });
 
   it('compares the set with the athlete’s usual', async () => {
-    const { sendEvents } = await renderLiveSession(buildHistory([560, 562, 558, 561, 559]));
+    const { sendEvents } = await renderLiveSession(buildEarlierSessions([560, 562, 558, 561, 559]));
 
     await sendEvents(THREE_JUMPS);
 
@@ -103,7 +97,7 @@ describe('with earlier sessions', () => {
   });
 
   it('says how many sessions a comparison still needs', async () => {
-    const { sendEvents } = await renderLiveSession(buildHistory([560, 562]));
+    const { sendEvents } = await renderLiveSession(buildEarlierSessions([560, 562]));
 
     await sendEvents(THREE_JUMPS);
 

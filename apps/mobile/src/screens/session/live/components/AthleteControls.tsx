@@ -10,6 +10,7 @@ import { selectNextAthlete, selectPreviousAthlete } from '@/application/session/
 import { redoSet, undoRedoSet } from '@/application/session/setOperations';
 import { formatAthleteName } from '@/domain/rosters/athleteName';
 import { useNextAthlete } from '@/features/live-session/queue/useNextAthlete';
+import { useLiveLayout } from '@/features/live-session/useLiveLayout';
 import { useAccount } from '@/hooks/useAccount';
 import { useSave } from '@/hooks/useSave';
 import { useServices } from '@/hooks/useServices';
@@ -31,6 +32,7 @@ export const AthleteControls = memo(function AthleteControls({
   const { t } = useTranslation();
   const { clock } = useServices();
   const { liveSession } = useAccount();
+  const { isNarrow } = useLiveLayout();
   const save = useSave();
   const nextAthlete = useNextAthlete(currentSet);
   const redoneAtMsRef = useRef(0);
@@ -60,7 +62,7 @@ export const AthleteControls = memo(function AthleteControls({
       {isSetComplete ? (
         <Button
           variant="secondary"
-          icon={RotateCcw}
+          icon={isNarrow ? undefined : RotateCcw}
           label={t('live.controls.redo')}
           onPress={() => save(redoWithUndo)}
         />
@@ -75,7 +77,7 @@ export const AthleteControls = memo(function AthleteControls({
       )}
       <Button
         className="flex-1 px-3"
-        trailingIcon={ChevronRight}
+        trailingIcon={isNarrow ? undefined : ChevronRight}
         label={
           nextAthlete && nextAthlete.id !== ownerId
             ? t('live.controls.next', { name: formatAthleteName(nextAthlete) })

@@ -34,8 +34,8 @@ export function LiveFrame({
     gap: margin,
     paddingTop: insets.top + VERTICAL_PADDING[scale],
     paddingBottom: Math.max(insets.bottom, VERTICAL_PADDING[scale]),
-    paddingLeft: insets.left + margin,
-    paddingRight: insets.right + margin,
+    paddingLeft: Math.max(insets.left, margin),
+    paddingRight: Math.max(insets.right, margin),
   };
   return (
     <View className="flex-1 flex-row" style={spacing}>

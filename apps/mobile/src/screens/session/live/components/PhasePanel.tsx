@@ -3,14 +3,17 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getHeadlineMetric } from '@/features/live-session/jumps/useJumpText';
 import { MatLostPanel } from '@/features/live-session/stage/MatLostPanel';
 import { ReadyPanel } from '@/features/live-session/stage/ReadyPanel';
 import { ReferenceCard } from '@/features/live-session/stage/ReferenceCard';
-import { ResultDetails } from '@/features/live-session/stage/ResultDetails';
+import { ResultCard } from '@/features/live-session/stage/ResultCard';
 import { BaselineRow } from '@/features/live-session/summary/BaselineRow';
 import { SummaryCard } from '@/features/live-session/summary/SummaryCard';
+import { TargetBars } from '@/features/live-session/targets/TargetBars';
 import { useLiveLayout } from '@/features/live-session/useLiveLayout';
 import type { SetView } from '@/features/live-session/useSetView';
+import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 
 import type { SetPhase } from '../useSetPhase';
 
@@ -18,17 +21,30 @@ type PhasePanelProps = { view: SetView; phase: SetPhase };
 
 export function PhasePanel({ view, phase }: PhasePanelProps): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useLiveLayout();
+  const { scale, isSplit } = useLiveLayout();
+  const hasPendingFlight = useLiveSessionState(state => state.pendingFlights.length > 0);
+  // On a short phone the card would push the flight that needs a decision off the screen.
+  const showsCard = !(hasPendingFlight && scale === 'compact' && !isSplit);
+
   switch (phase.name) {
     case 'ready':
       return (
         <>
           <ReadyPanel protocol={view.protocol} />
-          <ReferenceCard view={view} />
+          {showsCard && <ReferenceCard view={view} />}
         </>
       );
     case 'result':
-      return <ResultDetails view={view} jump={phase.jump} />;
+      return (
+        <>
+          <TargetBars
+            targets={view.targets}
+            jump={phase.jump}
+            headlineMetric={getHeadlineMetric(phase.jump, view.protocol)}
+          />
+          {showsCard && <ResultCard view={view} jump={phase.jump} />}
+        </>
+      );
     case 'summary':
       return (
         <>

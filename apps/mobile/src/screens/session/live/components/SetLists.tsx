@@ -23,6 +23,7 @@ export function SetLists({ view, phase, openOverlay }: SetListsProps): ReactElem
         view={view}
         title={phase.name === 'summary' ? t('live.jumps.title') : runningTitle}
       />
+      {isTablet && <RankingPanel currentSet={view.currentSet} />}
       {(phase.name === 'ready' || phase.name === 'result') && (
         <Button
           variant="plain"
@@ -35,7 +36,6 @@ export function SetLists({ view, phase, openOverlay }: SetListsProps): ReactElem
           className="self-center"
         />
       )}
-      {isTablet && <RankingPanel currentSet={view.currentSet} />}
     </>
   );
 }
