@@ -26,9 +26,9 @@ export function SimulatorPanel({ simulator, onClose }: SimulatorPanelProps): Rea
           {onClose && <IconButton icon={X} label="Close the simulator" onPress={onClose} />}
         </View>
         <PlaybackCard simulator={simulator} />
+        <DemoLogin />
         <FaultControls simulator={simulator} />
         <ConditionControls simulator={simulator} />
-        <DemoLogin />
       </PanelSurface>
     </ThemeScope>
   );

@@ -23,7 +23,9 @@ export type Simulator = Pick<SimulatorServices, 'mat' | 'connectivity'> & {
 export function createSimulator(services: SimulatorServices): Simulator {
   const { mat, connectivity, clock } = services;
   const player = createScriptPlayer(mat);
-  const messageStore = createStore(() => 'Start a session in the app, then play its jumps here.');
+  const messageStore = createStore(
+    () => 'Plays jumps for the athlete and protocol that Live Session shows.',
+  );
   const random = createSeededRandom(clock.now());
   let lastPlayedSetId: string | undefined;
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 // Not class names: Tailwind compiles only those that it finds in shipped code.
 export const styles = StyleSheet.create({
   panel: {
+    flexShrink: 1,
     width: 368,
     maxWidth: '100%',
     maxHeight: '100%',

@@ -49,7 +49,7 @@ export function MatStatusButton(): ReactElement {
       role="button"
       aria-label={t('mat.bar.label', { title, description })}
       onPress={() => navigation.navigate('MatPairing')}
-      className="min-h-12 flex-1 flex-row items-center gap-2 pl-3 active:opacity-60"
+      className="min-h-12 flex-1 flex-row items-center gap-1.5 pl-2.5 active:opacity-60"
     >
       <View className="w-5 items-center">
         {status === 'disconnected' ? (

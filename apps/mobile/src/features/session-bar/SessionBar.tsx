@@ -17,7 +17,7 @@ export function SessionBar(): ReactElement {
   const { width, fontScale } = useWindowDimensions();
 
   return (
-    <View className="flex-row items-center gap-2 rounded-full border border-border bg-inverse p-1.5 shadow-overlay">
+    <View className="flex-row items-center gap-1 rounded-full border border-border bg-inverse p-1.5 shadow-overlay">
       <ThemeScope theme="dark">
         <MatStatusButton />
         <Button

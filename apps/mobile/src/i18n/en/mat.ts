@@ -88,7 +88,7 @@ export const mat = {
     },
     connecting: {
       title: 'Connecting to {{name}}',
-      message: 'Keep the mat switched on and close by.',
+      message: 'Keep the mat on and close by.',
     },
     connectFailed: {
       title: 'Couldn’t connect to {{name}}',

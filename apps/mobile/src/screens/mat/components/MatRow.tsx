@@ -1,6 +1,5 @@
 import { Badge, ListRow, Spinner, Tile } from '@airmark/ui';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import Check from 'lucide-react-native/icons/check';
 import Signal from 'lucide-react-native/icons/signal';
 import SignalHigh from 'lucide-react-native/icons/signal-high';
 import SignalMedium from 'lucide-react-native/icons/signal-medium';
@@ -51,7 +50,7 @@ export function MatRow({ mat }: MatRowProps): ReactElement {
       }
       trailing={
         <>
-          {isConnected && <Badge tone="success" icon={Check} label={t('mat.status.connected')} />}
+          {isConnected && <Badge tone="success" label={t('mat.status.connected')} />}
           {isConnecting && <Spinner />}
         </>
       }
