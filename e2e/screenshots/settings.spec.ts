@@ -26,7 +26,6 @@ async function relaunchWithStoredValue(
     const storeId = storage.listStoreIds().find(id => id.endsWith(fileName))!;
     storage.openStore(storeId).set(key, value);
   }, entry);
-  await pressControl(page, 'tab', 'Settings');
   await relaunchApp(page);
 }
 

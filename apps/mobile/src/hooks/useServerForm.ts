@@ -48,7 +48,7 @@ export function useServerForm<Values extends FieldValues>({
     onError(error) {
       hasSentRef.current = false;
       const field = error instanceof ApiError && error.code && fieldByErrorCode[error.code];
-      form.setError(field || 'root', { message: describeError(error) });
+      form.setError(field || 'root', { message: describeError(error) }, { shouldFocus: true });
     },
   });
 

@@ -27,7 +27,7 @@ export const auth = {
   },
   confirmReset: {
     title: 'Check your email',
-    subtitle: 'If {{email}} has an account, a code is on its way. It works for 10 minutes.',
+    subtitle: 'A code is on its way if {{email}} has an account. It works for 10 minutes.',
     code: 'Code',
     codePlaceholder: '6 digits',
     resend: 'Send a new code',

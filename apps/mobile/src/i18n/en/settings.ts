@@ -116,7 +116,7 @@ export const settings = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'This deletes every roster, athlete and jump of {{email}}. It can’t be undone, so export anything you want to keep first.',
+      'This deletes every roster, athlete and jump in your account. It can’t be undone, so export anything you want to keep first.',
     confirm: 'Delete everything',
     deleted: 'Your account was deleted',
   },

@@ -1,7 +1,6 @@
-import { Banner, BrandMark, Button } from '@airmark/ui';
+import { Banner, Button } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -15,12 +14,10 @@ import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
 import { AuthForm } from './components/AuthForm';
-
-const MIN_TALL_WINDOW_HEIGHT = 760;
+import { SignInLogo } from './components/SignInLogo';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const auth = useAuth();
   const authState = useAuthState();
   const expiredEmail = authState.status === 'signedOut' ? authState.expiredEmail : undefined;
@@ -35,11 +32,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <AuthForm
       form={form}
-      logo={
-        <View className={isTallWindow ? 'pt-14' : 'pt-0'}>
-          <BrandMark />
-        </View>
-      }
+      logo={<SignInLogo />}
       title={t('auth.signIn.title')}
       subtitle={t('auth.signIn.subtitle')}
       submitLabel={t('auth.signIn.submit')}

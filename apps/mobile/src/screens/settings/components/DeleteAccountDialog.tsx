@@ -38,7 +38,7 @@ export function DeleteAccountDialog({ onClose }: DeleteAccountDialogProps): Reac
   return (
     <Dialog
       title={t('settings.deleteAccount.title')}
-      message={t('settings.deleteAccount.message', { email: account.user.email })}
+      message={t('settings.deleteAccount.message')}
       confirmAction={{
         label: t('settings.deleteAccount.confirm'),
         variant: 'danger',

@@ -22,25 +22,25 @@ function SyncStatusRow({ status }: SyncStatusRowProps): ReactElement {
 
   return (
     <View className="gap-2.5 px-4 py-3">
-      <View className="flex-row flex-wrap items-center justify-end gap-x-1">
-        <View accessible className="shrink grow basis-48 flex-row items-center gap-3">
-          <Tile tone={tone} icon={progress ? undefined : icon}>
-            <Spinner />
-          </Tile>
-          <View className="flex-1">
+      <View className="flex-row items-center gap-3">
+        <Tile tone={tone} icon={progress ? undefined : icon}>
+          {progress && <Spinner />}
+        </Tile>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-1">
+          <View accessible className="shrink grow basis-36">
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="muted">
               {detail}
             </Text>
           </View>
+          <Pressable
+            role="button"
+            onPress={sync.syncNow}
+            className="min-h-11 justify-center active:opacity-70"
+          >
+            <Badge tone="accent" label={t('settings.sync.syncNow')} />
+          </Pressable>
         </View>
-        <Pressable
-          role="button"
-          onPress={sync.syncNow}
-          className="min-h-11 justify-center active:opacity-70"
-        >
-          <Badge tone="accent" label={t('settings.sync.syncNow')} />
-        </Pressable>
       </View>
       {/* A push of one page shows no bar, so that changing a setting does not move the rows. */}
       {pushedCount > 0 && pendingCount > 0 && (
