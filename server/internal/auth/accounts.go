@@ -20,7 +20,7 @@ func (s *Service) SignUp(ctx context.Context, email, password string) (Login, er
 
 // ChangePassword sets a new password and ends every auth session except the caller's.
 func (s *Service) ChangePassword(ctx context.Context, identity Identity, currentPassword, newPassword string) error {
-	if !verifyPassword(identity.User.PasswordHash, currentPassword) {
+	if !s.passwords.verifyPassword(identity.User.PasswordHash, currentPassword) {
 		return ErrWrongPassword
 	}
 	passwordHash, err := s.passwords.hashPassword(newPassword)
@@ -36,7 +36,7 @@ func (s *Service) ChangePassword(ctx context.Context, identity Identity, current
 
 // DeleteAccount removes the account and every row that belongs to it.
 func (s *Service) DeleteAccount(ctx context.Context, identity Identity, password string) error {
-	if !verifyPassword(identity.User.PasswordHash, password) {
+	if !s.passwords.verifyPassword(identity.User.PasswordHash, password) {
 		return ErrWrongPassword
 	}
 	return s.store.DeleteUser(ctx, identity.User.ID)

@@ -10,14 +10,15 @@ import (
 const bcryptMaxBytes = 72
 
 type passwordHasher struct {
-	cost int
+	cost        int
+	compareHash func(hash, password []byte) error
 	// dummyHash is compared for an unknown email, so that it takes as long as a wrong password.
 	dummyHash string
 }
 
 func newPasswordHasher(cost int) (passwordHasher, error) {
 	dummyHash, err := passwordHasher{cost: cost}.hashPassword(rand.Text())
-	return passwordHasher{cost: cost, dummyHash: dummyHash}, err
+	return passwordHasher{cost: cost, compareHash: bcrypt.CompareHashAndPassword, dummyHash: dummyHash}, err
 }
 
 func (h passwordHasher) hashPassword(password string) (string, error) {
@@ -29,7 +30,7 @@ func (h passwordHasher) hashPassword(password string) (string, error) {
 }
 
 // verifyPassword checks the length itself, because bcrypt compares only the first 72 bytes.
-func verifyPassword(hash, password string) bool {
-	err := bcrypt.CompareHashAndPassword([]byte(hash), []byte(password))
+func (h passwordHasher) verifyPassword(hash, password string) bool {
+	err := h.compareHash([]byte(hash), []byte(password))
 	return err == nil && len(password) <= bcryptMaxBytes
 }

@@ -9,13 +9,13 @@ import (
 func (s *Service) LogIn(ctx context.Context, email, password string) (Login, error) {
 	user, err := s.store.FindUserByEmail(ctx, NormalizeEmail(email))
 	if errors.Is(err, ErrNotFound) {
-		verifyPassword(s.passwords.dummyHash, password)
+		s.passwords.verifyPassword(s.passwords.dummyHash, password)
 		return Login{}, ErrInvalidCredentials
 	}
 	if err != nil {
 		return Login{}, err
 	}
-	if !verifyPassword(user.PasswordHash, password) {
+	if !s.passwords.verifyPassword(user.PasswordHash, password) {
 		return Login{}, ErrInvalidCredentials
 	}
 	return s.startSession(ctx, user)

@@ -1,4 +1,4 @@
-package postgres_test
+package postgres
 
 import (
 	"errors"
@@ -13,7 +13,6 @@ import (
 
 	"airmark/server/internal/api"
 	"airmark/server/internal/auth"
-	"airmark/server/internal/postgres"
 	"airmark/server/internal/postgres/postgrestest"
 	"airmark/server/internal/recordsync"
 	"airmark/server/migrations"
@@ -28,9 +27,9 @@ func requireNoError(t *testing.T, err error) {
 	}
 }
 
-func openStoreWithUser(t *testing.T, databaseURL string) (*postgres.Store, auth.User) {
+func openStoreWithUser(t *testing.T, databaseURL string) (*Store, auth.User) {
 	t.Helper()
-	store, err := postgres.Open(t.Context(), databaseURL, 2)
+	store, err := Open(t.Context(), databaseURL, 2)
 	requireNoError(t, err)
 	t.Cleanup(store.Close)
 	user, err := store.CreateUser(t.Context(), "coach@example.com", "first hash")
@@ -129,7 +128,7 @@ func TestInstancesCanMigrateConcurrently(t *testing.T) {
 	var instances sync.WaitGroup
 	for range 3 {
 		instances.Go(func() {
-			store, err := postgres.Open(t.Context(), databaseURL, 1)
+			store, err := Open(t.Context(), databaseURL, 1)
 			if err != nil {
 				t.Errorf("open store: %v", err)
 				return
@@ -166,7 +165,7 @@ func TestDownMigrationsRemoveEveryTable(t *testing.T) {
 func TestInvalidURLErrorOmitsThePassword(t *testing.T) {
 	t.Parallel()
 
-	_, err := postgres.Open(t.Context(), "postgres://localhost:port/airmark?password=hunter2", 1)
+	_, err := Open(t.Context(), "postgres://localhost:port/airmark?password=hunter2", 1)
 
 	if err == nil || strings.Contains(err.Error(), "hunter2") {
 		t.Errorf("error = %v, expected one without the password", err)
