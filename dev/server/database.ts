@@ -7,17 +7,18 @@ const MAINTENANCE_DATABASE = 'postgres';
 
 /** DATABASE_URL, or `airmark_dev` on the server that `psql` reaches without arguments. */
 export function getDevDatabaseUrl(): string {
-  if (process.env.DATABASE_URL) {
-    return process.env.DATABASE_URL;
+  const environment: Record<string, string | undefined> = process.env;
+  if (environment.DATABASE_URL) {
+    return environment.DATABASE_URL;
   }
   // A default Linux installation needs a password over TCP, but none over its socket.
-  const socketName = `.s.PGSQL.${process.env.PGPORT ?? 5432}`;
+  const socketName = `.s.PGSQL.${environment.PGPORT ?? 5432}`;
   const socketDirectory = SOCKET_DIRECTORIES.find(directory =>
     existsSync(`${directory}/${socketName}`),
   );
   const parameters = new URLSearchParams({
-    host: process.env.PGHOST ?? socketDirectory ?? 'localhost',
-    user: process.env.PGUSER ?? userInfo().username,
+    host: environment.PGHOST ?? socketDirectory ?? 'localhost',
+    user: environment.PGUSER ?? userInfo().username,
   });
   return `postgres:///airmark_dev?${parameters.toString()}`;
 }
