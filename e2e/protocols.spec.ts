@@ -1,14 +1,11 @@
 import { buildSquad } from '@dev/builders/buildSquad';
 import type { Page } from '@playwright/test';
 
+import { fillField } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { pressButton, pressControl } from './support/interactions';
 import { openApp } from './support/openApp';
 import { completeSetup, endSession, sendJumps } from './support/sessionSteps';
-
-async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function expectSetFigures(page: Page) {
   for (const name of ['Mean: 1.36', 'Best 2: 1.47', 'Fatigue index: 15.3 %']) {

@@ -5,7 +5,7 @@ import type { Metric } from '@/domain/metrics/metric';
 import type { TimeRange } from '@/domain/periods/period';
 
 /** In display units. It keeps a nearly flat line flat, and neighboring tick labels distinct. */
-const MIN_VALUE_MARGINS: Record<Metric, number> = { height: 1, rsi: 0.05, air: 5, ground: 5 };
+const MIN_VALUE_MARGINS: Record<Metric, number> = { height: 1.5, rsi: 0.05, air: 5, ground: 5 };
 const VALUE_MARGIN_RATIO = 0.1;
 const MAX_DAY_PRECISION_SPAN_DAYS = 300;
 /** As many as fit on a 320 pt phone. */

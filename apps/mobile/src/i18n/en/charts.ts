@@ -24,8 +24,8 @@ export const charts = {
   // date-fns format patterns.
   axisPatterns: { hour: 'MMM d, h:mm a', day: 'MMM d', month: 'MMM yyyy' },
   latest: 'Latest',
-  change: '{{change}} since {{date}}',
-  noChange: 'No change since {{date}}',
+  since: 'since {{date}}',
+  noChange: 'No change',
   best: 'Best',
   mean: 'Mean',
   sessions: 'Sessions',

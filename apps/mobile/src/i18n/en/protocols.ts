@@ -32,7 +32,7 @@ const kinds = {
     purpose:
       'Quick, springy contacts with an obstacle to clear. It shows whether an athlete stays fast off the ground from hop to hop.',
     technique:
-      'The hurdle spans the mat with its feet on the floor. A knee tuck inflates the height, so watch the time on ground too.',
+      'Use a light hurdle that tips over, and stand it across the mat with its feet on the floor. A knee tuck inflates the height, so watch the time on ground too.',
   },
   repeated: {
     shortName: 'Repeated jumps',
@@ -118,7 +118,7 @@ export const protocols = {
     primaryMetric: 'Main result',
     metrics: {
       height: 'Worked out from the time in air',
-      rsi: 'Height divided by time on the ground',
+      rsi: 'Height ÷ time on ground',
       air: 'From takeoff to landing',
       ground: 'From landing to takeoff. Shorter is better',
     },

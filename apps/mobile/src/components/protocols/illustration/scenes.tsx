@@ -57,12 +57,12 @@ function DepthScene({ measureText }: SceneProps): ReactElement {
 function HurdleScene({ measureText }: SceneProps): ReactElement {
   return (
     <G>
-      <Mat left={40} right={260} />
-      <Outline path="M128 118V158M120 158H136M172 118V158M164 158H180" />
-      <LabeledBlock x={150} y={104} width={68} height={30} radius={8} text={measureText} />
-      <Trajectory path="M73 114Q154-96 236 140" />
-      <Trajectory path="M216 140Q152-40 90 136" />
-      <StartMarker x={66} y={134} />
+      <Outline path="M118 158V106Q118 96 128 96H172Q182 96 182 106V158" width={5} />
+      <Mat left={30} right={270} />
+      <Label x={150} y={124} text={measureText} />
+      <Trajectory path="M63 114Q154-96 248 140" />
+      <Trajectory path="M222 140Q152-40 82 140" />
+      <StartMarker x={55} y={134} />
     </G>
   );
 }
@@ -84,7 +84,7 @@ function ContinuousScene({ measureText }: SceneProps): ReactElement {
       <Mat left={20} right={280} />
       <Trajectory path="M44 114Q66-92 92 140Q116-76 140 140Q162-36 184 140Q205 8 226 140Q246 52 266 140" />
       <StartMarker x={41} y={134} />
-      <Outline path="M244 3H260M252 3V12M272 18L277 13" />
+      <Outline path="M246 4H258M252 4V12M271 19L276 14" width={5} />
       <LabeledBlock x={252} y={38} width={54} height={54} text={measureText} />
     </G>
   );

@@ -60,15 +60,17 @@ export function Trajectory({ path }: PathProps): ReactElement {
   );
 }
 
+type OutlineProps = PathProps & { width?: number };
+
 /** A solid line of a piece of equipment. */
-export function Outline({ path }: PathProps): ReactElement {
+export function Outline({ path, width = 2.5 }: OutlineProps): ReactElement {
   const colors = useThemeColors();
   return (
     <Path
       d={path}
       fill="none"
       stroke={colors.muted}
-      strokeWidth={2.5}
+      strokeWidth={width}
       strokeLinecap="round"
       strokeLinejoin="round"
     />

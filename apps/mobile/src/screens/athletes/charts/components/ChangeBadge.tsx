@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { computeChange, type ChartSeries } from '@/domain/charts/chartSeries';
 import { computeImprovement } from '@/domain/metrics/metric';
-import { useDateLabels } from '@/hooks/useDateLabels';
 import { useMetricFormat } from '@/hooks/useMetricFormat';
 
 type ChangeBadgeProps = { series: ChartSeries };
@@ -16,17 +15,15 @@ type ChangeBadgeProps = { series: ChartSeries };
 export function ChangeBadge({ series }: ChangeBadgeProps): ReactElement {
   const { t } = useTranslation();
   const { units, formatText } = useMetricFormat();
-  const { formatDate } = useDateLabels();
   const change = computeChange(series, units);
-  const date = formatDate(series.firstPoint.timeMs, 'day');
-  if (change === 0) return <Badge icon={Equal} label={t('charts.noChange', { date })} />;
+  if (change === 0) return <Badge icon={Equal} label={t('charts.noChange')} />;
 
   const changeText = `${change > 0 ? '+' : '−'}${formatText(series.metric, Math.abs(change))}`;
   return (
     <Badge
       tone={computeImprovement(series.metric, change, 0) > 0 ? 'success' : 'warning'}
       icon={change > 0 ? TrendingUp : TrendingDown}
-      label={t('charts.change', { change: changeText, date })}
+      label={changeText}
     />
   );
 }

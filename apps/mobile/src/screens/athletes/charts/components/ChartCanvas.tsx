@@ -3,15 +3,23 @@ import { useFont } from '@shopify/react-native-skia';
 import { format } from 'date-fns/format';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Area, CartesianChart, Line, Scatter, type Scale } from 'victory-native';
+import { Area, CartesianChart, Line, Scatter } from 'victory-native';
 
 import { buildTimeAxis, computeValueDomain } from '@/domain/charts/chartAxes';
 import type { ChartSeries } from '@/domain/charts/chartSeries';
 import { formatMetricValue, roundForDisplay, type LengthUnit } from '@/domain/metrics/units';
 
 const AXIS_FONT_SIZE = 11;
+const TOOLTIP_CLEARANCE = 18;
 /** With more points, their markers would merge into a band. */
 const MAX_MARKER_COUNT = 32;
+
+/** The members of a d3 linear scale that are in use. victory-native does not ship d3's types. */
+type Scale = {
+  (value: number): number;
+  invert: (position: number) => number;
+  range: () => number[];
+};
 
 /** Convert epoch milliseconds and display values to points from the canvas's top left corner. */
 export type ChartScales = { xScale: Scale; yScale: Scale };
@@ -47,7 +55,7 @@ export const ChartCanvas = memo(function ChartCanvas({
       xKey="timeMs"
       yKeys={['value']}
       domain={{ y: computeValueDomain(metric, values) }}
-      padding={{ top: AXIS_FONT_SIZE }}
+      padding={{ top: TOOLTIP_CLEARANCE }}
       domainPadding={{ left: 10, right: 10 }}
       xAxis={{
         ...labelStyle,
@@ -65,7 +73,7 @@ export const ChartCanvas = memo(function ChartCanvas({
             metric === 'rsi' ? formatMetricValue(metric, value, units) : String(value),
         },
       ]}
-      onScaleChange={(xScale, yScale) => onScalesChange({ xScale, yScale })}
+      onScaleChange={(xScale: Scale, yScale: Scale) => onScalesChange({ xScale, yScale })}
     >
       {({ points: { value: points }, chartBounds }) => {
         const markerPoints = hasMarkers ? points : [];

@@ -23,7 +23,7 @@ function AllTimeBestLegend({
   const isPlotted = points.some(point => point.sessionId === allTimeBest.sessionId);
   const label = t(allTimeBest.isPersonalBest ? 'metrics.personalBest' : 'charts.allTimeBest');
   return (
-    <View className="flex-row items-center justify-center gap-2">
+    <View className="mt-2 flex-row items-center justify-center gap-2">
       {isPlotted && <View className="size-3 rounded-full border-2 border-foreground bg-gold" />}
       <Text variant="caption" color="muted" className="shrink">
         {`${label} ${formatText(metric, allTimeBest.value)} · ${formatDate(allTimeBest.timeMs, 'day')}`}
@@ -35,15 +35,23 @@ function AllTimeBestLegend({
 export function ChartPanel({ series }: ChartPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatParts } = useMetricFormat();
+  const { formatDate } = useDateLabels();
   return (
     <>
-      <View className="flex-row flex-wrap items-end gap-2">
+      <View className="flex-row flex-wrap items-start gap-2">
         <Statistic
           label={t('charts.latest')}
           size="large"
           {...formatParts(series.metric, series.lastPoint.value)}
         />
-        {series.points.length > 1 && <ChangeBadge series={series} />}
+        {series.points.length > 1 && (
+          <View className="items-end gap-1">
+            <ChangeBadge series={series} />
+            <Text variant="caption" color="muted">
+              {t('charts.since', { date: formatDate(series.firstPoint.timeMs, 'day') })}
+            </Text>
+          </View>
+        )}
       </View>
       <TrendChart series={series} />
       <AllTimeBestLegend series={series} />

@@ -35,7 +35,7 @@ export function TrendChart({ series }: TrendChartProps): ReactElement {
 
   return (
     <GestureDetector gesture={selectionGesture}>
-      <View collapsable={false} testID="trend-chart" className="mt-8 h-56">
+      <View collapsable={false} testID="trend-chart" className="mt-7 h-52 grow">
         <View
           accessible
           role="img"
