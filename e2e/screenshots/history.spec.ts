@@ -85,6 +85,7 @@ test('an athlete’s sets', async ({ page }) => {
   await captureScreen(page, 'move-set');
   await page.getByRole('button', { name: 'Tested' }).first().click();
   await captureScreen(page, 'move-set-undo');
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
   await page.getByRole('button', { name: 'Personal best' }).first().click();
   await pressButton(page, 'Profile');
   await captureScreen(page, 'athlete-detail');

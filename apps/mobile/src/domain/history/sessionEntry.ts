@@ -7,7 +7,7 @@ import { groupByKey } from './groupByKey';
 export type SessionEntry = { session: Session; rosterName: string; protocols: Protocol[] };
 
 /** A null id matches every session. */
-export type SessionFilter = { rosterId: string | null; protocolId: string | null };
+type SessionFilter = { rosterId: string | null; protocolId: string | null };
 
 export type ProtocolUsage = { protocol: Protocol; sessionCount: number };
 

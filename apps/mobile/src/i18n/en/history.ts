@@ -4,6 +4,7 @@ export const history = {
   sessionsSince_one: '{{count, number}} session in {{month}}',
   sessionsSince_other: '{{count, number}} sessions since {{month}}',
   inProgress: 'In progress',
+  inProgressShort: 'Live',
   dates: {
     today: 'today',
     yesterday: 'yesterday',

@@ -1,4 +1,5 @@
 import { parseMatEvents } from '@dev/builders/parseMatEvents';
+import { spyOnBackButton } from '@dev/testing/backButton';
 import {
   doubleTapButton,
   pressButton,
@@ -43,10 +44,11 @@ describe('deleting a jump', () => {
   });
 
   it('updates the ranking', async () => {
+    const pressBackButton = spyOnBackButton();
     await renderDeleteJumpDialog();
 
     await pressButton('Delete');
-    await pressButton('Close');
+    await pressBackButton();
 
     expect(screen.getByLabelText('Rank 2, Maya Okafor, 30.0 cm')).toBeOnTheScreen();
   });
@@ -99,7 +101,7 @@ describe('deleting a session', () => {
   it('says how many jumps it removes', async () => {
     await renderDeleteSessionDialog();
 
-    expect(screen.getByText(/^Its 3 jumps are removed/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Its 3 jumps will be removed/)).toBeOnTheScreen();
   });
 
   it('returns to a history without the session, also on a double tap', async () => {

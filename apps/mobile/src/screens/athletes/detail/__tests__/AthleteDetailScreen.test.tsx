@@ -1,4 +1,5 @@
 import type { SessionInput } from '@dev/builders/historyBuilder';
+import { spyOnBackButton } from '@dev/testing/backButton';
 import { pressButton, pressControl } from '@dev/testing/interactions';
 import { listButtonLabels } from '@dev/testing/listButtonLabels';
 import { pullRemoteRecords, TOMBSTONE } from '@dev/testing/remoteRecords';
@@ -94,11 +95,12 @@ describe('best and recent values', () => {
   });
 
   it('updates after the best jump is deleted', async () => {
+    const pressBackButton = spyOnBackButton();
     await renderAthleteDetail(SESSIONS);
     await pressButton(/^Fri, Mar 13/);
     await pressButton('Delete jump 2');
     await pressButton('Delete');
-    await pressButton('Close');
+    await pressBackButton();
 
     await pressButton('Back');
 

@@ -56,7 +56,7 @@ export function SessionRow({ entry, onPress }: SessionRowProps): ReactElement {
       // The placeholder keeps the row's height while the totals load.
       subtitle={joinCaption(totalTexts) || NO_BREAK_SPACE}
       leading={<DayTile timeMs={startedAtMs} />}
-      trailing={isOpen && <Badge tone="accent" label={t('history.inProgress')} />}
+      trailing={isOpen && <Badge tone="accent" label={t('history.inProgressShort')} />}
       hasChevron
       onPress={onPress}
     />

@@ -16,7 +16,7 @@ function HeaderRow(): ReactElement {
   const { t } = useTranslation();
   const { getUnit } = useMetricFormat();
   return (
-    <View aria-hidden className="flex-row pt-1 pr-11 pb-1.5 pl-6">
+    <View aria-hidden className="flex-row pt-1 pr-8 pb-1.5 pl-6">
       {METRICS.map(metric => (
         <Text
           key={metric}
@@ -84,7 +84,7 @@ function JumpRow({ jump, isExcluded, personalBestMetric, onDelete }: JumpRowProp
         icon={Trash}
         label={t('history.sets.deleteJumpLabel', { index: jump.index })}
         onPress={onDelete}
-        className="-mr-3 ml-3"
+        className="-mr-3"
       />
     </View>
   );
