@@ -1,6 +1,6 @@
 import type { AppStateStatic, AppStateStatus } from 'react-native';
 
-export type FakeAppState = Pick<AppStateStatic, 'addEventListener'> & {
+type FakeAppState = Pick<AppStateStatic, 'addEventListener'> & {
   setStatus: (status: AppStateStatus) => void;
 };
 

@@ -8,7 +8,7 @@ import type { Protocol } from '@/domain/protocols/protocol';
 /** A mat event that comes `delayMs` after the previous one. */
 export type ScriptStep = { type: MatEvent['type']; delayMs: number };
 
-export type ScriptInput = { protocol: Protocol; ability: Ability; random: SeededRandom };
+type ScriptInput = { protocol: Protocol; ability: Ability; random: SeededRandom };
 
 /** Longer than 3 s, so that the detector takes the empty mat for a walk, not a flight. */
 const STEP_ON_DELAY_MS = 4000;

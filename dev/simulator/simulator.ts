@@ -9,7 +9,7 @@ import { readRunningSet, type RunningSet, type StorageServices } from './readRun
 import { createScriptPlayer, type ScriptPlayer } from './scriptPlayer';
 import { buildJumpScript, buildSetScript, type ScriptStep } from './scripts';
 
-export type SimulatorServices = StorageServices & { mat: FakeMat; connectivity: FakeConnectivity };
+type SimulatorServices = StorageServices & { mat: FakeMat; connectivity: FakeConnectivity };
 
 export type Simulator = Pick<SimulatorServices, 'mat' | 'connectivity'> & {
   player: ScriptPlayer;
