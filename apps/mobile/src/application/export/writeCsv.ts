@@ -1,50 +1,26 @@
-import type { LocalDatabase } from '@/data/local/localDatabase';
 import { runInSlices } from '@/data/local/runInSlices';
-import { CSV_HEADER, formatCsvRows } from '@/domain/export/csvRows';
-import type { TimeRange } from '@/domain/periods/period';
+import { CSV_HEADER } from '@/domain/export/csvRows';
+import type { SessionCsv } from '@/domain/export/sessionCsv';
 import type { CsvFile } from '@/platform/sharing/CsvSharing';
 
-import type { ExportSource } from './exportSource';
-import { readExportedSets } from './readExportedSets';
+/** A pause between slices can last a frame, so shorter slices would mostly wait. */
+const SLICE_MS = 30;
 
-/** On a phone, each pause between slices lasts a frame, so short slices would slow the export. */
-const SLICE_MS = 40;
-const CHUNK_ROW_COUNT = 2000;
+type SessionText = Pick<SessionCsv, 'text'>;
 
-type WriteCsvOptions = {
-  database: LocalDatabase;
-  source: ExportSource;
-  range: TimeRange | null;
-  file: CsvFile;
-  signal: AbortSignal;
-  /** Called after each full chunk, so never for a small export. */
-  onProgress: (writtenRowCount: number) => void;
-};
-
-function* writeChunks({
-  database,
-  source,
-  range,
-  file,
-  onProgress,
-}: WriteCsvOptions): Generator<void, void> {
+function* appendSessions(file: CsvFile, sessions: readonly SessionText[]): Generator<void, void> {
   file.appendText(CSV_HEADER);
-  let writtenRowCount = 0;
-  let chunkRows: string[] = [];
-  for (const exportedSet of readExportedSets(database, source, range)) {
-    chunkRows.push(...formatCsvRows(exportedSet));
-    if (chunkRows.length >= CHUNK_ROW_COUNT) {
-      file.appendText(chunkRows.join(''));
-      writtenRowCount += chunkRows.length;
-      chunkRows = [];
-      onProgress(writtenRowCount);
-    }
+  for (const { text } of sessions) {
+    file.appendText(text);
     yield;
   }
-  file.appendText(chunkRows.join(''));
 }
 
 /** Writes the header and the rows in time slices. Rejects if a write fails or `signal` aborts. */
-export function writeCsv(options: WriteCsvOptions): Promise<void> {
-  return runInSlices(writeChunks(options), { sliceMs: SLICE_MS, signal: options.signal });
+export function writeCsv(
+  file: CsvFile,
+  sessions: readonly SessionText[],
+  signal: AbortSignal,
+): Promise<void> {
+  return runInSlices(appendSessions(file, sessions), { sliceMs: SLICE_MS, signal });
 }

@@ -9,10 +9,8 @@ export const csvExport = {
   contents: 'Metric units · deleted jumps left out',
   totals: { jumpCount: 'Jumps', athleteCount: 'Athletes', sessionCount: 'Sessions' },
   total: '{{total, number}}',
-  counting: 'Counting the jumps…',
+  loading: 'Preparing the file…',
   share: 'Share CSV',
-  writing: 'Writing the file',
-  progress: '{{writtenCount, number}} of {{totalCount, number}} jumps written',
   empty: {
     title: 'Nothing to export',
     period: 'There are no jumps on these dates. Try a longer period.',

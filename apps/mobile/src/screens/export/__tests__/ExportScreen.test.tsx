@@ -2,6 +2,7 @@ import { buildHistory } from '@dev/builders/historyBuilder';
 import { buildAthlete, buildRoster } from '@dev/builders/recordBuilders';
 import type { PhoneState } from '@dev/fakes/phoneState';
 import { doubleTapButton, pickDate, pressButton, pressControl } from '@dev/testing/interactions';
+import { pullRemoteRecords, TOMBSTONE } from '@dev/testing/remoteRecords';
 import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -20,13 +21,17 @@ const history = buildHistory([
   { startedAt: '2026-03-02T15:00', sets: [{ athlete: maya, jumps: [35] }] },
 ]);
 
-async function openAthleteExport(phoneState?: PhoneState) {
+async function renderAthleteExport(phoneState?: PhoneState) {
   const records = { rosters: [roster], athletes: [maya, elena, untestedAthlete], ...history };
-  const { services } = await renderApp({ records, ...phoneState });
+  const app = await renderApp({ records, ...phoneState });
   await pressButton(/^Varsity Volleyball/);
   await pressButton(/^Maya/);
   await pressButton('Export');
-  return services.csvSharing;
+  return app;
+}
+
+async function openAthleteExport(phoneState?: PhoneState) {
+  return (await renderAthleteExport(phoneState)).services.csvSharing;
 }
 
 describe('the preview', () => {
@@ -85,6 +90,15 @@ describe('the preview', () => {
 });
 
 describe('sharing', () => {
+  it('omits a jump that another phone deleted after the screen opened', async () => {
+    const app = await renderAthleteExport();
+    await pullRemoteRecords(app, { jumps: [{ ...history.jumps[0]!, ...TOMBSTONE }] });
+
+    await pressButton('Share CSV');
+
+    expect(app.services.csvSharing.sharedFiles[0]?.text.match(/^Maya/gm)).toHaveLength(2);
+  });
+
   it('shares one named file after a double tap', async () => {
     const { sharedFiles } = await openAthleteExport();
 

@@ -1,4 +1,13 @@
-import { Card, Spinner, Statistic, StatisticRow, StatusView, Text, Tile } from '@airmark/ui';
+import {
+  Card,
+  ProgressBar,
+  Spinner,
+  Statistic,
+  StatisticRow,
+  StatusView,
+  Text,
+  Tile,
+} from '@airmark/ui';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,9 +46,7 @@ export function ExportPreviewCard({ scope, preview }: ExportPreviewCardProps): R
           <Spinner />
         </Tile>
         <View className="flex-1">
-          <Text variant="bodyStrong">
-            {isReady ? preview.request.fileName : t('csvExport.counting')}
-          </Text>
+          <Text variant="bodyStrong">{isReady ? preview.fileName : t('csvExport.loading')}</Text>
           <Text variant="caption" color="muted">
             {t('csvExport.contents')}
           </Text>
@@ -58,6 +65,9 @@ export function ExportPreviewCard({ scope, preview }: ExportPreviewCardProps): R
           />
         ))}
       </StatisticRow>
+      {preview.status === 'loading' && preview.fraction > 0 && (
+        <ProgressBar label={t('csvExport.loading')} fraction={preview.fraction} />
+      )}
     </Card>
   );
 }

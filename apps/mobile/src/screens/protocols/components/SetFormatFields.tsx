@@ -19,12 +19,15 @@ type SetFormatFieldsProps = { form: ProtocolForm };
 export function SetFormatFields({ form }: SetFormatFieldsProps): ReactElement {
   const { t } = useTranslation();
   const applicableFields = getApplicableFields(form.values);
+  const { isSubmitted } = form.formState;
   const lengthUnit = t(`metrics.unit.${form.units}`);
   const timeUnit = t('metrics.unit.seconds');
 
   function applyChange(change: Partial<SetFormat>): void {
-    form.setValues(changeSetFormat(form.values, change), { shouldDirty: true });
-    if (form.formState.isSubmitted) void form.trigger();
+    form.setValues(changeSetFormat(form.values, change), {
+      shouldDirty: true,
+      shouldValidate: isSubmitted,
+    });
   }
 
   return (
