@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createNativeServices } from '../nativeServices';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-clipboard', () => ({ getStringAsync: () => Promise.resolve('Maya Okafor') }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => '7b1e6c0a-52d3-4f7e-9a41-0c8d2e5f6a19' }));
