@@ -11,7 +11,7 @@
   }
 }
 
-@media (orientation: landscape) {
+@media (orientation: landscape) and (min-width: 800px) {
   body > div[style*='safe-area-inset-top'] {
     padding: 0 47px 21px !important;
   }
