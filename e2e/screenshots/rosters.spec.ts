@@ -61,6 +61,7 @@ test('first roster', async ({ page }) => {
   await page.getByText('Create your first roster').waitFor();
   await captureScreen(page, 'rosters-empty');
   await pressButton(page, 'New roster');
+  await captureScreen(page, 'roster-create');
   await pressButton(page, 'Create roster');
   await captureScreen(page, 'roster-create-error');
   await fillField(page, 'Roster name', 'Varsity Volleyball');

@@ -14,7 +14,7 @@ export type IgnoredColumn = { columnNumber: number; header: string; sample: stri
 export type AthleteList = {
   athletes: (AthleteIdentity & { lineNumber: number })[];
   errors: LineError[];
-  /** Lines that name the list or a part of it, such as "Varsity roster". */
+  /** Lines that describe the list instead of an athlete, such as "Varsity roster" or "Total". */
   titles: PastedLine[];
   ignoredColumns: IgnoredColumn[];
 };

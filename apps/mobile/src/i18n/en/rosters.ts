@@ -43,7 +43,7 @@ export const rosters = {
     emptyTitle: 'No athletes yet',
     emptyMessage: 'Add them one at a time, or paste the whole team from a spreadsheet.',
     missingTitle: 'This roster was deleted',
-    missingMessage: 'Its athletes and their jumps went with it.',
+    missingMessage: 'So were its athletes and their jumps.',
   },
   deletion: {
     title: 'Delete {{name}}?',
@@ -87,8 +87,8 @@ export const rosters = {
   },
   preview: {
     title: 'Check the names',
-    subtitle_one: '{{count, number}} line read · tap a name to correct it',
-    subtitle_other: '{{count, number}} lines read · tap a name to correct it',
+    subtitle_one: '{{count, number}} line read · tap it to correct it',
+    subtitle_other: '{{count, number}} lines read · tap one to correct it',
     editText: 'Edit the list',
     nameOrder: { label: 'Order of the names', firstLast: 'First Last', lastFirst: 'Last First' },
     unreadable_one: '{{count, number}} line couldn’t be read. Tap it to fix it, or it’s left out.',

@@ -20,6 +20,12 @@ describe('a list of written names', () => {
     expect(parseIdentities('Reed, Sam\nOkafor,Maya')).toEqual(['Sam|Reed|', 'Maya|Okafor|']);
   });
 
+  it('reads "Last, First, bib" among rows that start with a full name', () => {
+    const text = 'Sam Reed, Libero, 7\nHana Ito, Setter, 3\nOkafor, Maya, 14';
+
+    expect(parseIdentities(text)).toEqual(['Sam|Reed|7', 'Hana|Ito|3', 'Maya|Okafor|14']);
+  });
+
   it('does not take the numbers of a word processor list as bibs', () => {
     expect(parseIdentities('1.\tMaya Okafor\n2.\tSam Reed')).toEqual(['Maya|Okafor|', 'Sam|Reed|']);
   });
@@ -30,7 +36,7 @@ describe('a list of written names', () => {
     ]);
   });
 
-  it.each(['Varsity roster 2026', 'Goalkeepers:', 'Total: 24'])('reports %j as a title', text => {
+  it.each(['Varsity roster 2026', 'Goalkeepers:', 'Total\t\t24'])('reports %j as a title', text => {
     expect(parseAthleteList(`${text}\nMaya Okafor`).titles).toEqual([{ lineNumber: 1, text }]);
   });
 });

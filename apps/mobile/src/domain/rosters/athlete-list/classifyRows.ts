@@ -13,10 +13,12 @@ export type ClassifiedRow = PastedRow &
 const MAX_TITLE_ROW_COUNT = 5;
 const TITLE_PATTERN =
   /:$|(^| )(athletes|lineup|name|players|report|roster|season|squad|team|totals?|varsity)([ :]|$)/i;
+const SUMMARY_LABEL_PATTERN = /^(average|mean|totals?):?$/i;
+const LAST_FIRST_BIB_PATTERN = /^ *[^\d ,]+, [^\d,]+, #?\d+ *$/;
 
 function isTitle(row: PastedRow): boolean {
   const [cell = '', ...otherCells] = row.cells.filter(Boolean);
-  return otherCells.length === 0 && TITLE_PATTERN.test(cell);
+  return SUMMARY_LABEL_PATTERN.test(cell) || (otherCells.length === 0 && TITLE_PATTERN.test(cell));
 }
 
 /** Removes each header, and gives its layout to the rows below it that have the same delimiter. */
@@ -52,6 +54,7 @@ function hasColumns(row: ClassifiedRow, isCsv: boolean): boolean {
   const cells = row.cells.filter(Boolean);
   if (row.kind !== 'written' || row.hasUnclosedQuote || cells.length < 2) return false;
   if (row.delimiter !== ',' || (isCsv && isCsvRow(row))) return true;
+  if (LAST_FIRST_BIB_PATTERN.test(row.text)) return false;
   return (
     cells.length > 2 &&
     !cells.some(isNameSuffix) &&
@@ -59,7 +62,7 @@ function hasColumns(row: ClassifiedRow, isCsv: boolean): boolean {
   );
 }
 
-/** "Okafor, Maya, 14" starts with the last name, as "Okafor, Maya" does. */
+/** "Okafor, Maya, F, 14" starts with the last name, as "Okafor, Maya" does. */
 function orderNameColumns(row: PastedRow, layout: ColumnLayout): ColumnLayout {
   const startsWithLastName = row.delimiter === ',' && !isCsvRow(row);
   return startsWithLastName

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AthleteName } from '@/components/athletes/AthleteName';
 import { BibTile } from '@/components/athletes/BibTile';
@@ -14,8 +14,7 @@ import type { Athlete } from '@/domain/records/records';
 import { formatAthleteName } from '@/domain/rosters/athleteName';
 import { useMetricFormat } from '@/hooks/useMetricFormat';
 
-/** In points at the default text size. A narrower window needs the space for the name. */
-const MIN_WINDOW_WIDTH_FOR_SPARKLINE = 350;
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 type AthleteRowProps = {
   athlete: Athlete;
@@ -26,7 +25,7 @@ type AthleteRowProps = {
 export function AthleteRow({ athlete, trend, onPress }: AthleteRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatText } = useMetricFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const bests = trend?.bestsByAthleteId.get(athlete.id);
   const latestResult = trend && bests && { metric: trend.metric, value: bests.at(-1) ?? null };
   const label = joinLabel([
@@ -43,9 +42,7 @@ export function AthleteRow({ athlete, trend, onPress }: AthleteRowProps): ReactE
       trailing={
         latestResult && (
           <View className="flex-row items-center gap-1">
-            {width / fontScale >= MIN_WINDOW_WIDTH_FOR_SPARKLINE && (
-              <Sparkline values={bests} width={50} height={28} />
-            )}
+            {!isNarrow && <Sparkline values={bests} width={50} height={28} />}
             <View className="min-w-16 items-end">
               <ResultValue {...latestResult} />
             </View>

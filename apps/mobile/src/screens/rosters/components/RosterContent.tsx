@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import type { Athlete, Roster } from '@/domain/records/records';
 
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { useRosterOverview } from '../useRosterOverview';
 import { AthleteList } from './AthleteList';
 
@@ -21,6 +22,7 @@ export function RosterContent({
 }: RosterContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { trend, subtitle } = useRosterOverview(roster.id, athletes.length);
 
   const header = (
@@ -29,7 +31,7 @@ export function RosterContent({
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           size="medium"
-          icon={Plus}
+          icon={isNarrow ? undefined : Plus}
           label={t('athletes.add')}
           onPress={() => navigation.navigate('AthleteForm', { rosterId: roster.id })}
           className="grow"
@@ -37,7 +39,7 @@ export function RosterContent({
         <Button
           size="medium"
           variant="secondary"
-          icon={ClipboardPaste}
+          icon={isNarrow ? undefined : ClipboardPaste}
           label={t('rosters.paste.title')}
           onPress={onPasteNames}
           className="grow"

@@ -3,30 +3,25 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AthleteName } from '@/components/athletes/AthleteName';
 import { BibTile } from '@/components/athletes/BibTile';
 import type { PreviewRow, SkipReason } from '@/domain/rosters/importPreview';
 
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { formatExcerpt } from './formatExcerpt';
-
-type SkipBadgeProps = { reason: SkipReason };
-
-function SkipBadge({ reason }: SkipBadgeProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="max-w-1/2">
-      <Badge label={t(`rosters.preview.skipped.${reason}`)} />
-    </View>
-  );
-}
 
 type PreviewListRowProps = { row: PreviewRow; onPress: () => void };
 
 export function PreviewListRow({ row, onPress }: PreviewListRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const { lineNumber } = row;
+
+  function getSkipProps(reason: SkipReason): { subtitle: string } | { trailing: ReactElement } {
+    const label = t(`rosters.preview.skipped.${reason}`);
+    return isNarrow ? { subtitle: label } : { trailing: <Badge label={label} /> };
+  }
 
   switch (row.kind) {
     case 'included':
@@ -43,7 +38,7 @@ export function PreviewListRow({ row, onPress }: PreviewListRowProps): ReactElem
         <ListRow
           leading={<BibTile athlete={row.athlete} />}
           title={<AthleteName athlete={row.athlete} color="muted" />}
-          trailing={<SkipBadge reason={row.reason} />}
+          {...getSkipProps(row.reason)}
           onPress={onPress}
         />
       );
@@ -54,7 +49,7 @@ export function PreviewListRow({ row, onPress }: PreviewListRowProps): ReactElem
           title={formatExcerpt(row.text)}
           titleColor="muted"
           subtitle={t('rosters.preview.line', { lineNumber })}
-          trailing={<SkipBadge reason="excluded" />}
+          trailing={<Badge label={t('rosters.preview.skipped.excluded')} />}
           onPress={onPress}
         />
       );
