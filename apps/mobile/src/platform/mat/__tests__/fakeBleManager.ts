@@ -103,8 +103,11 @@ export function createFakeBleManager(peripherals: FakePeripheral[]) {
     discoverAllServicesAndCharacteristicsForDevice(id: string) {
       if (system.isDiscoveryStalled) return new Promise(() => undefined);
       isDiscovered = true;
-      return Promise.resolve({ id, serviceUUIDs: system.connected?.serviceUuids });
+      // iOS fills `serviceUUIDs` only in scan results.
+      return Promise.resolve({ id, serviceUUIDs: null });
     },
+    servicesForDevice: () =>
+      Promise.resolve(isDiscovered ? system.connected?.serviceUuids.map(uuid => ({ uuid })) : []),
     requestMTUForDevice(id: string, requestedMtu: number) {
       mtu = requestedMtu;
       return Promise.resolve({ id });

@@ -8,8 +8,10 @@ export async function discoverProfile(
   matId: string,
   profiles: readonly MatProfile[],
 ): Promise<MatProfile> {
-  const { serviceUUIDs } = await manager.discoverAllServicesAndCharacteristicsForDevice(matId);
-  const profile = profiles.find(({ events }) => serviceUUIDs?.includes(events.serviceUuid));
+  await manager.discoverAllServicesAndCharacteristicsForDevice(matId);
+  // On iOS, `serviceUUIDs` of a connected device is null even after discovery.
+  const serviceUuids = (await manager.servicesForDevice(matId)).map(service => service.uuid);
+  const profile = profiles.find(({ events }) => serviceUuids.includes(events.serviceUuid));
   if (!profile) throw new Error(`Device ${matId} has the event service of no mat profile`);
   return profile;
 }
