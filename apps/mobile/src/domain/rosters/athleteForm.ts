@@ -16,7 +16,7 @@ import { assignNames } from './splitName';
 export const MIN_BIRTH_DATE = '1900-01-01';
 
 export type AthleteDetails = Omit<RecordFields<Athlete>, 'rosterId'>;
-export type IdentityFormValues = Record<keyof AthleteIdentity, string>;
+type IdentityFormValues = Record<keyof AthleteIdentity, string>;
 export type AthleteFormValues = IdentityFormValues &
   Pick<Athlete, 'birthDate' | 'sex'> & { massKg: string; notes: string };
 

@@ -1,7 +1,7 @@
 import type { AthleteIdentity } from './athleteName';
 
 export type NameOrder = 'firstLast' | 'lastFirst';
-export type NameParts = Omit<AthleteIdentity, 'bib'>;
+type NameParts = Omit<AthleteIdentity, 'bib'>;
 
 const PARTICLE_PATTERN =
   /^(al|bin|binti|da|das|de|del|della|den|der|di|do|dos|du|el|ibn|la|las|le|los|mac|mc|op|st\.?|te|ten|ter|van|vander|von|zu)$/i;

@@ -14,7 +14,7 @@ export function isPlaceholder(cell: string): boolean {
   return PLACEHOLDER_PATTERN.test(cell);
 }
 
-export function getCell(cells: string[], columnIndex: number | undefined): string {
+function getCell(cells: string[], columnIndex: number | undefined): string {
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
 }
 
