@@ -1,13 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
 import { useUiLabels } from '../provider/UiLabels';
+import { SCREEN_MARGIN } from '../theme/layout';
 import { ThemeScope, useThemeName } from '../theme/ThemeColors';
 import { ToastOutlet } from '../toast/ToastOutlet';
 import { IsInSheetContext } from './sheetContexts';
+
+// Leaves room below the caret for the rest of the field and the confirm button.
+const FOCUSED_FIELD_MARGIN = 96;
 
 type DialogProps = {
   title: string;
@@ -38,6 +43,10 @@ export function Dialog({
   const labels = useUiLabels();
   const themeName = useThemeName();
   const insets = useSafeAreaInsets();
+
+  // The keyboard of the form behind the dialog would cover its buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -45,18 +54,22 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onCancel}
     >
       <ThemeScope theme={themeName}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          className="flex-1 bg-backdrop"
-          style={{ paddingTop: insets.top }}
-        >
-          <ScrollView
+        <View className="flex-1 bg-backdrop">
+          <KeyboardAwareScrollView
+            bottomOffset={FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow items-center justify-center p-5"
+            contentContainerStyle={{
+              flexGrow: 1,
+              alignItems: 'center',
+              justifyContent: 'center',
+              paddingHorizontal: SCREEN_MARGIN,
+              paddingTop: insets.top + SCREEN_MARGIN,
+              paddingBottom: insets.bottom + SCREEN_MARGIN,
+            }}
           >
             <View className="w-full max-w-100 gap-4 rounded-sheet border border-border bg-background p-5">
               <View className="gap-1.5 p-1">
@@ -76,9 +89,11 @@ export function Dialog({
                 />
               </View>
             </View>
-          </ScrollView>
-          <ToastOutlet bottomOffset={insets.bottom} showsErrorsOnly />
-        </KeyboardAvoidingView>
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView>
+            <ToastOutlet bottomOffset={insets.bottom} showsErrorsOnly />
+          </KeyboardStickyView>
+        </View>
       </ThemeScope>
     </Modal>
   );

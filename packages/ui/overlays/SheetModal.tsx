@@ -48,6 +48,7 @@ export function SheetModal({
   );
   const handleStyle = useResolveClassNames('h-1.25 w-10 bg-muted opacity-40');
   const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
+  const marginHorizontal = Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -57,8 +58,18 @@ export function SheetModal({
   useEffect(() => registerSheet?.(), [registerSheet]);
 
   useEffect(() => {
+    const modal = modalRef.current;
+    // The content mounts one frame later, so this does not blur an `autoFocus` field.
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      // Without this call, a sheet that unmounts before its first layout stays in the portal.
+      modal?.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
@@ -90,7 +101,7 @@ export function SheetModal({
       topInset={insets.top + TOP_MARGIN}
       keyboardBlurBehavior="restore"
       animationConfigs={animationConfigs}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      style={{ marginHorizontal }}
       backgroundStyle={backgroundStyle}
       handleIndicatorStyle={handleStyle}
       backgroundComponent={SheetBackground}
