@@ -35,7 +35,9 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             className="min-h-11 min-w-14 shrink grow p-0.75 active:opacity-70"
           >
+            {/* Android drops the radius of a flattened view that later gets a background. */}
             <View
+              collapsable={false}
               className={`grow justify-center rounded-full px-2 ${isSelected ? 'bg-surface shadow-field' : ''}`}
             >
               <Text

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../display/Text';
+
+/** In points at the default text size. In a narrower window a long word would break. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 type PageTitleProps = { title: string; subtitle?: string; action?: ReactNode; className?: string };
 
@@ -11,10 +14,12 @@ export function PageTitle({
   action,
   className = '',
 }: PageTitleProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width / fontScale < MIN_WIDTH_FOR_LARGE_TITLE ? 'headline' : 'title';
   return (
     <View className={`flex-row items-center gap-3 pt-1.5 ${className}`}>
       <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={variant}>
           {title}
         </Text>
         {subtitle ? (

@@ -25,18 +25,21 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
   const { t } = useTranslation();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const selectedName = state.routeNames[state.index];
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
     <View
-      className="absolute inset-x-0 bottom-0 items-center"
+      className="absolute inset-x-0 bottom-0"
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      <View className="w-full px-3 pb-2.5" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
-        <SessionBar />
+      <View className="items-center" style={sideInsets}>
+        <View className="w-full px-3 pb-2.5" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+          <SessionBar />
+        </View>
       </View>
       <View
-        className="w-full items-center border-t border-border bg-surface"
-        style={{ paddingBottom: insets.bottom }}
+        className="items-center border-t border-border bg-surface"
+        style={{ ...sideInsets, paddingBottom: insets.bottom }}
       >
         <View
           role="tablist"
