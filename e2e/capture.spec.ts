@@ -113,6 +113,7 @@ test('a reload mid-set reopens paused on the same athlete and jumps', async ({ p
   await expect(getJumpRows(page)).toHaveCount(2);
 
   await relaunchApp(page);
+  await pressButton(page, 'Resume');
 
   await expect(page.getByRole('heading', { name: 'Elena Petrov' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Paused' })).toBeVisible();

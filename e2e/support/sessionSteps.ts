@@ -44,7 +44,6 @@ export async function completeSetup(
     await pressButton(page, /^No targets/);
     await page.getByRole('textbox', { name: 'Target value' }).fill(targetValue);
     await pressButton(page, 'Save target');
-    await pressButton(page, 'Done');
   }
   await pressButton(page, /^Start with/);
   await page.getByRole('button', { name: 'End set' }).waitFor();

@@ -26,7 +26,7 @@ export function PendingFlightRow({ flight }: PendingFlightRowProps): ReactElemen
 
   return (
     <View className="min-h-14.5 flex-row items-center py-1.5 pl-4">
-      <View accessible className="flex-1">
+      <View accessible className="flex-1 gap-0.5">
         <Measurement {...formatParts('height', heightCm)} color="muted" />
         <Text variant="caption" color={isUnconfirmed ? 'muted' : 'danger'}>
           {status}

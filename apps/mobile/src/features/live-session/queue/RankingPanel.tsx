@@ -15,7 +15,7 @@ const MAX_ROW_COUNT = 8;
 
 type RankingPanelProps = { currentSet: CurrentSet };
 
-/** The leaders and the current athlete, on a tablet. The queue has the whole ranking. */
+/** The leaders and the current athlete. The queue has the whole ranking. */
 export const RankingPanel = memo(function RankingPanel({
   currentSet,
 }: RankingPanelProps): ReactElement {

@@ -27,8 +27,6 @@ export type TargetEditorProps = {
 type TargetFormSheetProps = TargetEditorProps & {
   /** The target to edit, or the initial scope of a new one. */
   subject: TargetRule | TargetScope;
-  /** Called after a save or a removal. Default: `onClose`. */
-  onSaved?: () => void;
 };
 
 export function TargetFormSheet({
@@ -37,7 +35,6 @@ export function TargetFormSheet({
   athletes,
   onChange,
   onClose,
-  onSaved = onClose,
 }: TargetFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const saveOnce = useSaveOnce();
@@ -49,7 +46,7 @@ export function TargetFormSheet({
   const { control, handleSubmit, formState } = useTargetForm(subject, editedTarget);
 
   function saveTargets(changedTargets: TargetRule[]): void {
-    if (saveOnce(() => onChange(changedTargets))) onSaved();
+    if (saveOnce(() => onChange(changedTargets))) onClose();
   }
 
   function submitForm(): void {

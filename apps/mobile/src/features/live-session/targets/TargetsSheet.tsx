@@ -27,25 +27,19 @@ function listEntries(targets: readonly TargetRule[], athletes: readonly Athlete[
 
 type TargetsSheetProps = TargetEditorProps & { defaultMetric: Metric };
 
-/** Lists and edits a session's targets. Without any, it opens on the form. */
+/** Lists and edits a session's targets. Without any, it shows only the form. */
 export function TargetsSheet({ defaultMetric, ...editorProps }: TargetsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatTarget } = useTargetText();
   const { targets, athletes, onClose } = editorProps;
   const entries = listEntries(targets, athletes);
   const defaultScope: TargetScope = { athleteId: null, metric: defaultMetric };
-  const [subject, setSubject] = useState(entries.length === 0 ? defaultScope : null);
-  const showList = (): void => setSubject(null);
+  const [isFormOnly] = useState(entries.length === 0);
+  const [subject, setSubject] = useState(isFormOnly ? defaultScope : null);
 
   if (subject) {
-    return (
-      <TargetFormSheet
-        {...editorProps}
-        subject={subject}
-        onSaved={showList}
-        onClose={entries.length === 0 ? onClose : showList}
-      />
-    );
+    const closeForm = isFormOnly ? onClose : () => setSubject(null);
+    return <TargetFormSheet {...editorProps} subject={subject} onClose={closeForm} />;
   }
   return (
     <Sheet

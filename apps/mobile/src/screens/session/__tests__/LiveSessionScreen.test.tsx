@@ -37,7 +37,6 @@ describe('a landing', () => {
     await pressButton('Set a target');
     await typeText('Target value', '32');
     await pressButton('Save target');
-    await pressButton('Done');
 
     expect(screen.getByText('1.3 cm under target')).toBeOnTheScreen();
   });

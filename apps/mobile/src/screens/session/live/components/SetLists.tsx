@@ -15,7 +15,8 @@ type SetListsProps = { view: SetView; phase: SetPhase; openOverlay: OpenOverlay 
 
 export function SetLists({ view, phase, openOverlay }: SetListsProps): ReactElement {
   const { t } = useTranslation();
-  const isTablet = useLiveLayout().scale === 'large';
+  const { scale, isSplit } = useLiveLayout();
+  const isTablet = scale === 'large';
   const runningTitle = isTablet ? t('live.thisSet') : undefined;
   return (
     <>
@@ -23,7 +24,7 @@ export function SetLists({ view, phase, openOverlay }: SetListsProps): ReactElem
         view={view}
         title={phase.name === 'summary' ? t('live.jumps.title') : runningTitle}
       />
-      {isTablet && <RankingPanel currentSet={view.currentSet} />}
+      {(isTablet || isSplit) && <RankingPanel currentSet={view.currentSet} />}
       {(phase.name === 'ready' || phase.name === 'result') && (
         <Button
           variant="plain"
