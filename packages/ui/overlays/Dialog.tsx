@@ -67,8 +67,8 @@ export function Dialog({
               alignItems: 'center',
               justifyContent: 'center',
               paddingHorizontal: SCREEN_MARGIN,
-              paddingTop: insets.top + SCREEN_MARGIN,
-              paddingBottom: insets.bottom + SCREEN_MARGIN,
+              // Not `insets.bottom`: on a tab screen it includes the tab bar.
+              paddingVertical: insets.top + SCREEN_MARGIN,
             }}
           >
             <View className="w-full max-w-100 gap-4 rounded-sheet border border-border bg-background p-5">
