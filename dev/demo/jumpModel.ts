@@ -35,13 +35,13 @@ export function simulateFlights(
 ): Flight[] {
   const maxJumpCount = protocol.jumpCount ?? Infinity;
   const maxDurationMs = (protocol.durationSec ?? Infinity) * 1000;
-  const freshHeightCm = ability.heightCm * (HEIGHT_RATIOS[protocol.id] ?? 1);
+  const initialHeightCm = ability.heightCm * (HEIGHT_RATIOS[protocol.id] ?? 1);
 
   const flights: Flight[] = [];
   let landingOffsetMs = 0;
   for (let index = 0; index < maxJumpCount; index++) {
     const fatigue = index * FATIGUE_PER_JUMP;
-    const airMs = computeAirMs(freshHeightCm * random.nextNormal(1 - fatigue, 0.022));
+    const airMs = computeAirMs(initialHeightCm * random.nextNormal(1 - fatigue, 0.022));
     const groundMs = isRebound(protocol, index)
       ? Math.round(ability.groundMs * random.nextNormal(1 + fatigue, 0.04))
       : null;

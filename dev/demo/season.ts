@@ -29,7 +29,11 @@ export type Season = {
 
 type LargeSeasonOptions = { now: Date; athleteCount: number; jumpCount: number };
 type Context = { season: Season; random: SeededRandom; now: Date };
-type Squad = { plan: RosterPlan; rosterId: string; modelsByAthleteId: Map<string, AthleteModel> };
+type RosterModel = {
+  plan: RosterPlan;
+  rosterId: string;
+  modelsByAthleteId: Map<string, AthleteModel>;
+};
 type Attendee = { athleteId: string; ability: Ability };
 
 const RANDOM_SEED = 1;
@@ -52,15 +56,15 @@ function generateSeason(plans: RosterPlan[], now: Date): Season {
   const season = { rosters: [], athletes: [], sessions: [], targets: [], sets: [], jumps: [] };
   const context: Context = { season, random: createSeededRandom(RANDOM_SEED), now };
   for (const plan of plans) {
-    const squad = addRoster(context, plan);
+    const rosterModel = addRoster(context, plan);
     for (let sessionsAgo = plan.sessionCount - 1; sessionsAgo >= 0; sessionsAgo--) {
-      addSession(context, squad, sessionsAgo);
+      addSession(context, rosterModel, sessionsAgo);
     }
   }
   return context.season;
 }
 
-function addRoster({ season, random, now }: Context, plan: RosterPlan): Squad {
+function addRoster({ season, random, now }: Context, plan: RosterPlan): RosterModel {
   const createdAt = subDays(getSessionStart(plan, plan.sessionCount - 1, now), 10);
   const roster = {
     ...createSyncFields(random, createdAt),
@@ -80,19 +84,19 @@ function addRoster({ season, random, now }: Context, plan: RosterPlan): Squad {
   return { plan, rosterId: roster.id, modelsByAthleteId };
 }
 
-function addSession(context: Context, squad: Squad, sessionsAgo: number): void {
+function addSession(context: Context, rosterModel: RosterModel, sessionsAgo: number): void {
   const { season, random, now } = context;
-  const { plan } = squad;
+  const { plan } = rosterModel;
   const delayMinutes = Math.floor(random.nextBetween(0, 20));
   const startedAt = addMinutes(getSessionStart(plan, sessionsAgo, now), delayMinutes);
   const protocols = plan.protocolCycle[sessionsAgo % plan.protocolCycle.length] ?? [];
-  const attendees = simulateAttendees(random, squad, sessionsAgo);
+  const attendees = simulateAttendees(random, rosterModel, sessionsAgo);
   const sessionId = random.nextUuid();
 
-  let time = startedAt;
+  let nextSetStart = startedAt;
   for (const protocol of protocols) {
     for (const attendee of attendees) {
-      time = addSet(context, { sessionId, protocol, attendee, startedAt: time });
+      nextSetStart = addSet(context, { sessionId, protocol, attendee, startedAt: nextSetStart });
     }
   }
   for (const target of plan.targets) {
@@ -103,12 +107,12 @@ function addSession(context: Context, squad: Squad, sessionsAgo: number): void {
   }
   season.sessions.push(
     buildSession({
-      ...createSyncFields(random, time),
+      ...createSyncFields(random, nextSetStart),
       id: sessionId,
-      rosterId: squad.rosterId,
+      rosterId: rosterModel.rosterId,
       athleteIds: attendees.map(attendee => attendee.athleteId),
       startedAt: startedAt.toISOString(),
-      endedAt: time.toISOString(),
+      endedAt: nextSetStart.toISOString(),
     }),
   );
 }
@@ -145,8 +149,12 @@ function addSet(
   return addMilliseconds(takeoffAt, CHANGEOVER_MS);
 }
 
-function simulateAttendees(random: SeededRandom, squad: Squad, sessionsAgo: number): Attendee[] {
-  const { plan, modelsByAthleteId } = squad;
+function simulateAttendees(
+  random: SeededRandom,
+  rosterModel: RosterModel,
+  sessionsAgo: number,
+): Attendee[] {
+  const { plan, modelsByAthleteId } = rosterModel;
   const progress = 1 - sessionsAgo / Math.max(1, plan.sessionCount - 1);
   return [...modelsByAthleteId]
     .filter(() => sessionsAgo === 0 || random.nextBetween(0, 1) >= plan.absenceRate)

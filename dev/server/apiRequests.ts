@@ -1,6 +1,5 @@
-import type { components } from '@/data/remote/api.generated';
+import type { Schemas } from '@/data/remote/Schemas';
 
-type Schemas = components['schemas'];
 type Change = Schemas['Change'];
 
 export type ApiSession = { baseUrl: string; token: string; userId: string };

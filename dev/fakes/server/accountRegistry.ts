@@ -1,5 +1,5 @@
+import type { Schemas } from '@/data/remote/Schemas';
 import { createRecordLog, type RecordLog } from './recordLog';
-import type { Schemas } from './replies';
 
 export type Account = {
   user: Schemas['User'];

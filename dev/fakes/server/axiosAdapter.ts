@@ -5,7 +5,8 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import type { paths } from '@/data/remote/api.generated';
-import { buildErrorReply, type Reply, type Schemas } from './replies';
+import type { Schemas } from '@/data/remote/Schemas';
+import { buildErrorReply, type Reply } from './replies';
 import type { Route } from './routes';
 
 const RETRY_AFTER_SECONDS = 60;

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { paths } from '@/data/remote/api.generated';
+import type { Schemas } from '@/data/remote/Schemas';
 import { createAccountRegistry, type Account } from './accountRegistry';
 import {
   createAxiosAdapter,
@@ -8,7 +9,6 @@ import {
   type ServerConditions,
 } from './axiosAdapter';
 import type { ValidateChange } from './recordLog';
-import type { Schemas } from './replies';
 import { createRoutes } from './routes';
 
 /** A stand-in for the Go server with the same routes. It does not check field limits. */

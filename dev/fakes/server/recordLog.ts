@@ -1,5 +1,5 @@
-import { isNewerVersion } from '@/data/local/changes';
-import type { Schemas } from './replies';
+import { isNewerVersion } from '@/data/local/versions';
+import type { Schemas } from '@/data/remote/Schemas';
 
 type Change = Schemas['Change'];
 

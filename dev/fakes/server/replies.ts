@@ -1,6 +1,4 @@
-import type { components } from '@/data/remote/api.generated';
-
-export type Schemas = components['schemas'];
+import type { Schemas } from '@/data/remote/Schemas';
 
 export type Reply = { status: number; body?: unknown };
 

@@ -1,7 +1,8 @@
 import type { paths } from '@/data/remote/api.generated';
+import type { Schemas } from '@/data/remote/Schemas';
 import type { AccountRegistry, AuthSession } from './accountRegistry';
 import { MAX_PAGE_SIZE, type ValidateChange } from './recordLog';
-import { buildErrorReply, type Reply, type Schemas, type ServerRequest } from './replies';
+import { buildErrorReply, type Reply, type ServerRequest } from './replies';
 
 const RESET_CODE = '481516';
 

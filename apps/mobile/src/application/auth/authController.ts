@@ -5,7 +5,7 @@ import { openAccount, type AccountDependencies } from '@/application/account/ope
 import { UnsupportedFormatError } from '@/data/local/formatVersion';
 import { deleteLocalDatabase, type LocalDatabase } from '@/data/local/localDatabase';
 import { createAuthApi, type AuthApi, type AuthResponse } from '@/data/remote/authApi';
-import type { Schemas } from '@/data/remote/httpClient';
+import type { Schemas } from '@/data/remote/Schemas';
 import { createAuthStore, type AuthState } from '@/stores/authStore';
 
 import { openCachedUser, persistAuthResponse, revokeTokens } from './persistedAuth';

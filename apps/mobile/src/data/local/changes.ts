@@ -12,10 +12,3 @@ export function toChange({ type, record }: TypedRecord): Change {
 export function toTypedRecord({ type, ...record }: Change): TypedRecord {
   return { type, record };
 }
-
-/** The merge rule, which the server applies too: the greater `(updatedAt, changeId)` wins. */
-export function isNewerVersion(candidate: SyncFields, current: SyncFields | undefined): boolean {
-  if (current === undefined) return true;
-  const differenceMs = Date.parse(candidate.updatedAt) - Date.parse(current.updatedAt);
-  return differenceMs === 0 ? candidate.changeId > current.changeId : differenceMs > 0;
-}

@@ -1,6 +1,5 @@
 import type { RecordType, SyncFields } from '@/domain/records/records';
 import type { TypedRecord } from './changes';
-import { buildRecordKey } from './keys';
 import type { RecordStore } from './recordStore';
 import { getParentId, listChildRelations, listParentRelations, type Relation } from './relations';
 
@@ -29,23 +28,22 @@ export function getVisibleRecord(
   return record && isVisible(records, record, listParentRelations(type)) ? record : undefined;
 }
 
-/** Lists `root` and its undeleted descendants once each, parents first, up to `maxCount`. */
-export function listSubtree(
+/** Whether `next`, a later version of `previous`, has another parent. */
+export function hasMoved(type: RecordType, previous: SyncFields, next: SyncFields): boolean {
+  return listParentRelations(type).some(
+    relation => getParentId(previous, relation) !== getParentId(next, relation),
+  );
+}
+
+export function listUndeletedChildren(
   records: RecordStore,
-  root: TypedRecord,
-  maxCount: number,
+  parentType: RecordType,
+  parentId: string,
 ): TypedRecord[] {
-  const subtree = new Map([[buildRecordKey(root.type, root.record.id), root]]);
-  // A Map iterator also visits the entries added during iteration, which makes this breadth-first.
-  for (const parent of subtree.values()) {
-    if (subtree.size >= maxCount) break;
-    for (const relation of listChildRelations(parent.type)) {
-      const type = relation.childType;
-      const children = records.listChildren(relation, parent.record.id);
-      for (const record of children.filter(child => child.deletedAt === null)) {
-        subtree.set(buildRecordKey(type, record.id), { type, record });
-      }
-    }
-  }
-  return [...subtree.values()].slice(0, maxCount);
+  return listChildRelations(parentType).flatMap(relation =>
+    records
+      .listChildren(relation, parentId)
+      .filter(record => record.deletedAt === null)
+      .map(record => ({ type: relation.childType, record })),
+  );
 }

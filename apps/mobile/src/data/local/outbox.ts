@@ -1,7 +1,8 @@
-import { isNewerVersion, type TypedRecord } from './changes';
+import type { TypedRecord } from './changes';
 import type { ChangeTracker } from './changeTracker';
 import type { CountedStore } from './countedStore';
 import { buildRecordKey, isRecordKey } from './keys';
+import { isNewerVersion } from './versions';
 
 /** Queries track the outbox as a whole. */
 const OUTBOX_TRACKING_KEY = 'outbox';

@@ -1,5 +1,5 @@
 import type { RecordType, SyncFields } from '@/domain/records/records';
-import { isNewerVersion, type TypedRecord } from './changes';
+import type { TypedRecord } from './changes';
 import type { ChangeTracker } from './changeTracker';
 import type { CountedStore } from './countedStore';
 import {
@@ -11,6 +11,7 @@ import {
   parseRecordType,
 } from './keys';
 import { getParentId, type Relation } from './relations';
+import { isNewerVersion } from './versions';
 
 /** An undefined `record` removes the stored version. */
 type RecordUpdate = { type: RecordType; id: string; record: SyncFields | undefined };

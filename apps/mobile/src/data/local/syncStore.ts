@@ -1,15 +1,15 @@
-import type { components } from '@/data/remote/api.generated';
+import type { Schemas } from '@/data/remote/Schemas';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { AccountFiles } from './accountFiles';
 import { toChange, toTypedRecord, type Change } from './changes';
-import { continueDeletion } from './continueDeletion';
 import { CURSOR_KEY } from './keys';
 import type { LocalWriter } from './localWriter';
 import type { OutboxEntry, RejectionError } from './outbox';
+import { tombstoneChildren } from './tombstoneChildren';
 
-type Cursor = components['schemas']['Cursor'];
-type PushResult = components['schemas']['PushResult'];
-type SyncResponse = components['schemas']['SyncResponse'];
+type Cursor = Schemas['Cursor'];
+type PushResult = Schemas['PushResult'];
+type SyncResponse = Schemas['SyncResponse'];
 
 /** Records written between two yields. */
 const BATCH_SIZE = 25;
@@ -67,11 +67,14 @@ export function createSyncStore(
     return entry?.record.changeId === changeId ? entry : undefined;
   }
 
-  /** Runs before the entries are removed, so that a kill cannot leave a deletion unfinished. */
-  function* continueDeletions(results: PushResult[]): Generator<void, void> {
+  /**
+   * Runs after the pulled records are stored, so that it skips a child that another phone moved, and
+   * before the entries are removed, so that a kill cannot leave a deletion unfinished.
+   */
+  function* cascadeDeletions(results: PushResult[]): Generator<void, void> {
     for (const result of results) {
       const entry = findPushedEntry(result);
-      if (entry) yield* continueDeletion(entry, { records, outbox, writer, generateId });
+      if (entry) yield* tombstoneChildren(entry, { records, outbox, writer, generateId });
       yield;
     }
   }
@@ -122,9 +125,9 @@ export function createSyncStore(
           syncVersion: getCursor()?.syncVersion ?? 0,
           checkpointId: cursor.checkpointId,
         });
-        yield* continueDeletions(pushResults);
-        yield* writeInBatches(pushResults, applyPushResults);
         yield* writeInBatches(changes, batch => records.merge(batch.map(toTypedRecord)));
+        yield* cascadeDeletions(pushResults);
+        yield* writeInBatches(pushResults, applyPushResults);
         writeCursor(cursor);
       } finally {
         tracker.notifyListeners();

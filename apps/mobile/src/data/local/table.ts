@@ -1,13 +1,11 @@
 import type { RecordFields, RecordType, SyncFields } from '@/domain/records/records';
 import type { Clock } from '@/platform/clock/Clock';
-import { getVisibleRecord, isVisible, listSubtree } from './hierarchy';
+import type { TypedRecord } from './changes';
+import { getVisibleRecord, hasMoved, isVisible, listUndeletedChildren } from './hierarchy';
 import type { LocalWriter } from './localWriter';
 import type { RecordStore } from './recordStore';
 import { listParentRelations, type ParentField } from './relations';
 import { buildTombstone, computeUpdatedAt } from './versions';
-
-/** Keeps deleting a long history from freezing the screen. `continueDeletion` writes the rest. */
-const MAX_TOMBSTONES_PER_DELETE = 500;
 
 /**
  * Reads hide a record that is deleted, or whose parent is deleted or absent. They return cached
@@ -20,7 +18,7 @@ export type Table<T extends SyncFields, Field extends ParentField = never> = {
   createMany: (fieldsList: readonly RecordFields<T>[]) => T[];
   /** A deleted record stays deleted. */
   update: (id: string, patch: Partial<RecordFields<T>>) => T;
-  /** Tombstones the record, then its descendants. */
+  /** Tombstones the record, which hides its descendants. The next sync tombstones them. */
   delete: (id: string) => void;
   /** Clears the tombstone of this record, but not those of its descendants. */
   restore: (id: string) => T;
@@ -63,10 +61,21 @@ export function createTable<T extends SyncFields>(
     return record;
   }
 
+  function buildChildVersions(id: string): TypedRecord[] {
+    return listUndeletedChildren(records, type, id).map(child => ({
+      type: child.type,
+      record: { ...child.record, ...buildVersionFields(child.record) },
+    }));
+  }
+
   function savePatch(id: string, patch: Partial<RecordFields<T>> | { deletedAt: null }): T {
     const previous = getPreviousVersion(id);
     if (previous === undefined) throw new Error(`No ${type} has id ${id}`);
-    return saveRecord({ ...previous, ...patch, id, ...buildVersionFields(previous) });
+    const record = { ...previous, ...patch, id, ...buildVersionFields(previous) };
+    // Another phone may have deleted the old parent. The children must beat their tombstones too.
+    const children = hasMoved(type, previous, record) ? buildChildVersions(id) : [];
+    writer.write([{ type, record }, ...children]);
+    return record;
   }
 
   return {
@@ -91,11 +100,10 @@ export function createTable<T extends SyncFields>(
     },
     update: savePatch,
     delete(id) {
-      const root = getPreviousVersion(id);
-      if (root === undefined || root.deletedAt !== null) return;
+      const record = getPreviousVersion(id);
+      if (record === undefined || record.deletedAt !== null) return;
       const deletedAt = new Date(clock.now()).toISOString();
-      const subtree = listSubtree(records, { type, record: root }, MAX_TOMBSTONES_PER_DELETE);
-      writer.write(subtree.map(member => buildTombstone(member, deletedAt, generateId())));
+      writer.write([buildTombstone({ type, record }, deletedAt, generateId())]);
     },
     restore: id => savePatch(id, { deletedAt: null }),
   };

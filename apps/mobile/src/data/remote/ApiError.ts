@@ -1,6 +1,6 @@
-import type { components } from './api.generated';
+import type { Schemas } from './Schemas';
 
-export type ErrorCode = components['schemas']['ErrorCode'];
+export type ErrorCode = Schemas['ErrorCode'];
 
 type ApiErrorDetails = {
   /** `network` means that no response arrived: the server is unreachable or timed out. */

@@ -2,7 +2,7 @@ import type { AxiosInstance, Method } from 'axios';
 
 import type { paths } from './api.generated';
 import type { AuthSession } from './authSession';
-import type { Schemas } from './httpClient';
+import type { Schemas } from './Schemas';
 
 /** The routes that need the signed-in account's access token. */
 export type AccountApi = {

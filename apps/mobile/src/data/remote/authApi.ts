@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { paths } from './api.generated';
 import { ApiError } from './ApiError';
-import type { Schemas } from './httpClient';
+import type { Schemas } from './Schemas';
 
 export type AuthResponse = Schemas['AuthResponse'];
 

@@ -1,11 +1,9 @@
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
 
-import type { components } from './api.generated';
 import { ApiError } from './ApiError';
+import type { Schemas } from './Schemas';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-
-export type Schemas = components['schemas'];
 
 /** A proxy's error page has none of the fields. */
 type ErrorBody = Partial<Schemas['ErrorResponse']> | null;

@@ -1,11 +1,11 @@
 import { runInSlices } from '@/data/local/runInSlices';
 import type { SyncStore } from '@/data/local/syncStore';
-import type { components } from '@/data/remote/api.generated';
 import { ApiError } from '@/data/remote/ApiError';
+import type { Schemas } from '@/data/remote/Schemas';
 import { collectPushPage } from './collectPushPage';
 
-type SyncRequest = components['schemas']['SyncRequest'];
-type SyncResponse = components['schemas']['SyncResponse'];
+type SyncRequest = Schemas['SyncRequest'];
+type SyncResponse = Schemas['SyncResponse'];
 
 /** The server's limit on records per request. */
 const MAX_PUSH_PAGE_SIZE = 1000;

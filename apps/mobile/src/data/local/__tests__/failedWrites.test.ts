@@ -54,11 +54,11 @@ it('stores none of a batch that fails part-way', () => {
   expect(listAirTimes(phone.relaunch(), set.id)).toEqual([]);
 });
 
-it('keeps every record of a deletion that fails part-way', () => {
+it('keeps every record when a deletion fails after its outbox entry', () => {
   const phone = createTestPhone();
   const { roster, set } = createSetWithParents(phone.database);
   createJumps(phone.database, set.id, 2);
-  phone.storage.failWrites({ afterCount: 9, failureCount: 1 });
+  phone.storage.failWrites({ afterCount: 1, failureCount: 1 });
 
   expect(() => phone.database.rosters.delete(roster.id)).toThrow('write failure');
 

@@ -1,4 +1,4 @@
-import { buildAthlete, buildJump, buildRoster, buildTarget } from '@dev/builders/recordBuilders';
+import { buildAthlete, buildJump, buildRoster } from '@dev/builders/recordBuilders';
 import { seedDatabase } from '@dev/builders/seedRecords';
 import { createJumps, createSetWithParents, createTestPhone } from './testPhone';
 
@@ -11,14 +11,22 @@ describe('writes', () => {
     expect(phone.relaunch().rosters.listAll()).toEqual([roster]);
   });
 
-  it('gives an update the current time and a new changeId', () => {
+  it('gives an update the current time', () => {
     const { database, clock } = createTestPhone();
     const roster = database.rosters.create(buildRoster());
     clock.nowMs += 5000;
 
     const updated = database.rosters.update(roster.id, { name: 'Juniors' });
 
-    expect(updated).toMatchObject({ name: 'Juniors', updatedAt: '2026-06-01T12:00:05.000Z' });
+    expect(updated.updatedAt).toBe('2026-06-01T12:00:05.000Z');
+  });
+
+  it('gives an update a new changeId', () => {
+    const { database } = createTestPhone();
+    const roster = database.rosters.create(buildRoster());
+
+    const updated = database.rosters.update(roster.id, { name: 'Juniors' });
+
     expect(updated.changeId).not.toBe(roster.changeId);
   });
 
@@ -71,44 +79,25 @@ describe('writes', () => {
 });
 
 describe('deletion', () => {
-  it('tombstones a roster before its descendants, each once', () => {
-    const source = createTestPhone().database;
-    const { roster, athlete, session, set } = createSetWithParents(source);
+  it('hides the descendants of a roster at once', () => {
     const { database } = createTestPhone();
-    seedDatabase(database, {
-      rosters: [roster],
-      athletes: [athlete],
-      sessions: [session],
-      sets: [set],
-      targets: [buildTarget({ sessionId: session.id })],
-      jumps: [buildJump({ setId: set.id })],
-    });
+    const { roster, set } = createSetWithParents(database);
+    const jump = database.jumps.create(buildJump({ setId: set.id }));
 
     database.rosters.delete(roster.id);
 
-    const tombstones = [...database.syncStore.scanPendingChanges()].filter(
-      change => change.deletedAt !== null,
-    );
-    expect(tombstones.map(change => change.type)).toEqual([
-      'roster',
-      'athlete',
-      'session',
-      'set',
-      'target',
-      'jump',
-    ]);
+    expect(database.jumps.get(jump.id)).toBeUndefined();
   });
 
-  it('hides a long history at once, but writes only 500 tombstones', () => {
+  it('takes two storage writes for a roster with a long history', () => {
     const { database, storage } = createTestPhone();
     const { roster, set } = createSetWithParents(database);
-    const jumps = createJumps(database, set.id, 600);
+    createJumps(database, set.id, 600);
     storage.resetAccessCounts();
 
     database.rosters.delete(roster.id);
 
-    expect(database.jumps.get(jumps[599]!.id)).toBeUndefined();
-    expect(storage.getAccessCounts().writeCount).toBe(2 * 500);
+    expect(storage.getAccessCounts().writeCount).toBe(2);
   });
 
   it('keeps the session of a deleted athlete, without their sets', () => {

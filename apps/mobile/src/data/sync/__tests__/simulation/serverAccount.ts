@@ -2,7 +2,8 @@ import type { Client } from 'pg';
 import { signUp } from '@dev/server/apiRequests';
 import type { Change } from '@/data/local/changes';
 import { createAccountApi } from '@/data/remote/accountApi';
-import { createHttpClient, type Schemas } from '@/data/remote/httpClient';
+import { createHttpClient } from '@/data/remote/httpClient';
+import type { Schemas } from '@/data/remote/Schemas';
 
 const ACCOUNT_TABLES = [
   'sync_checkpoints',

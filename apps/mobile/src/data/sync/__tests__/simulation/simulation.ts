@@ -4,8 +4,9 @@ import {
   createTestPhone,
   type TestPhone,
 } from '@/data/local/__tests__/testPhone';
-import { isNewerVersion, type Change } from '@/data/local/changes';
+import type { Change } from '@/data/local/changes';
 import { buildRecordKey } from '@/data/local/keys';
+import { isNewerVersion } from '@/data/local/versions';
 import { runSync, type PostSync } from '../../runSync';
 import { NETWORK_ERROR } from '../testAccount';
 import { applyEdit, selectElement } from './edits';

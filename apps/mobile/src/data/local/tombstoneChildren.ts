@@ -2,7 +2,7 @@ import type { AccountFiles } from './accountFiles';
 import type { TypedRecord } from './changes';
 import type { LocalWriter } from './localWriter';
 import { getParentId, listChildRelations } from './relations';
-import { buildTombstone } from './versions';
+import { buildTombstone, isNewerVersion } from './versions';
 
 type DeletionContext = Pick<AccountFiles, 'records' | 'outbox'> & {
   writer: LocalWriter;
@@ -10,15 +10,19 @@ type DeletionContext = Pick<AccountFiles, 'records' | 'outbox'> & {
 };
 
 /**
- * If `parent` is deleted, tombstones the children that `Table.delete` left over, and yields after
- * each. It acts as of the time of the deletion, so a child that was written later is not deleted.
+ * If `parent` is deleted, tombstones its children and yields after each. The tombstones carry the
+ * time of the parent's deletion, so they lose to any later write on another phone.
  */
-export function* continueDeletion(
+export function* tombstoneChildren(
   parent: TypedRecord,
   { records, outbox, writer, generateId }: DeletionContext,
 ): Generator<void, void> {
   const { id: parentId, deletedAt } = parent.record;
   if (deletedAt === null) return;
+  // A pull may have brought a later edit of the parent, which cancels its deletion.
+  const storedParent = records.get(parent.type, parentId);
+  if (storedParent && isNewerVersion(storedParent, parent.record)) return;
+
   for (const relation of listChildRelations(parent.type)) {
     const type = relation.childType;
     for (const { id } of records.listChildren(relation, parentId)) {
