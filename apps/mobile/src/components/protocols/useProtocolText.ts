@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinCaption } from '@/components/results/joinText';
 import { getPrimaryMetric, type Protocol } from '@/domain/protocols/protocol';
 import { getProtocolKind } from '@/domain/protocols/protocolKind';
 
@@ -34,9 +35,11 @@ function formatKeySetting(t: TFunction, protocol: Protocol): string | null {
 function formatDescription(t: TFunction, protocol: Protocol): string {
   // The name of a default already states its length.
   const setLength = protocol.isDefault ? null : formatSetLength(t, protocol);
-  return [t(`metrics.name.${getPrimaryMetric(protocol)}`), setLength, formatKeySetting(t, protocol)]
-    .filter(part => part !== null)
-    .join(' · ');
+  return joinCaption([
+    t(`metrics.name.${getPrimaryMetric(protocol)}`),
+    setLength,
+    formatKeySetting(t, protocol),
+  ]);
 }
 
 export function useProtocolText(): ProtocolText {

@@ -24,7 +24,7 @@ export type ChartFilter = {
 export type ChartPoint = { sessionId: string; timeMs: number; value: number; jumpCount: number };
 
 /** The best jump under the filter's protocol, on any date. */
-export type AllTimeBest = ChartPoint & { isPersonalBest: boolean };
+type AllTimeBest = ChartPoint & { isPersonalBest: boolean };
 
 export type ChartSeries = {
   metric: Metric;
