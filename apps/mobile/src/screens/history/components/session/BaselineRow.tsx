@@ -1,6 +1,6 @@
 import { Icon, Measurement, Text } from '@airmark/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -31,9 +31,12 @@ function useBaselineCaption(baseline: BaselineComparison | null): string {
   });
 }
 
-type BaselineRowProps = { row: ResultRow; onPress: () => void };
+type BaselineRowProps = { row: ResultRow; onSelectAthlete: (athleteId: string) => void };
 
-export function BaselineRow({ row, onPress }: BaselineRowProps): ReactElement {
+export const BaselineRow = memo(function BaselineRow({
+  row,
+  onSelectAthlete,
+}: BaselineRowProps): ReactElement {
   const { t } = useTranslation();
   const name = formatAthleteName(row.athlete);
   const caption = useBaselineCaption(row.baseline);
@@ -46,7 +49,7 @@ export function BaselineRow({ row, onPress }: BaselineRowProps): ReactElement {
     <Pressable
       role="button"
       aria-label={joinLabel([name, status, change && `${change}${unit}`, caption])}
-      onPress={onPress}
+      onPress={() => onSelectAthlete(row.athlete.id)}
       className="min-h-14.5 flex-row items-center gap-2 py-2 pr-3 pl-4 active:opacity-60"
     >
       <View className="flex-1">
@@ -64,4 +67,4 @@ export function BaselineRow({ row, onPress }: BaselineRowProps): ReactElement {
       <Icon icon={ChevronRight} size={18} color="muted" />
     </Pressable>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { Icon, Measurement, Text } from '@airmark/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -23,10 +23,15 @@ type RankingRowProps = {
   row: ResultRow;
   metric: Metric;
   topValue: number | null;
-  onPress: () => void;
+  onSelectAthlete: (athleteId: string) => void;
 };
 
-export function RankingRow({ row, metric, topValue, onPress }: RankingRowProps): ReactElement {
+export const RankingRow = memo(function RankingRow({
+  row,
+  metric,
+  topValue,
+  onSelectAthlete,
+}: RankingRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatText } = useMetricFormat();
   const { athlete, rank, best, personalBest } = row;
@@ -42,7 +47,7 @@ export function RankingRow({ row, metric, topValue, onPress }: RankingRowProps):
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={onPress}
+      onPress={() => onSelectAthlete(row.athlete.id)}
       className="min-h-14.5 flex-row items-center gap-2 py-2 pr-3 pl-2.5 active:opacity-60"
     >
       <View className="min-w-6.5 items-center">
@@ -64,4 +69,4 @@ export function RankingRow({ row, metric, topValue, onPress }: RankingRowProps):
       <Icon icon={ChevronRight} size={18} color="muted" />
     </Pressable>
   );
-}
+});

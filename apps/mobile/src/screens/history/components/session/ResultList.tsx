@@ -37,14 +37,13 @@ export function ResultList({ results, header, onSelectAthlete }: ResultListProps
   }, [view, results]);
 
   function renderRow(row: ResultRow): ReactElement {
-    const selectAthlete = () => onSelectAthlete(row.athlete.id);
-    if (view === 'baseline') return <BaselineRow row={row} onPress={selectAthlete} />;
+    if (view === 'baseline') return <BaselineRow row={row} onSelectAthlete={onSelectAthlete} />;
     return (
       <RankingRow
         row={row}
         metric={results.metric}
         topValue={results.teamBest}
-        onPress={selectAthlete}
+        onSelectAthlete={onSelectAthlete}
       />
     );
   }
