@@ -90,10 +90,16 @@ func TestDeleteAccountKeepsOtherAccountsRecords(t *testing.T) {
 
 func TestDeleteAccountAnswersAWrongPasswordWith403(t *testing.T) {
 	t.Parallel()
-	server := startServer(t)
-	coach := server.signUp(coachEmail)
+	coach := startServer(t).signUp(coachEmail)
 
 	coach.deleteAccount("wrong password").requireError(http.StatusForbidden, "wrong_password")
+}
 
-	server.postEmptySync(coach.Token).requireStatus(http.StatusOK)
+func TestDeleteAccountKeepsTheAccountAfterAWrongPassword(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+
+	server.signUp(coachEmail).deleteAccount("wrong password")
+
+	server.postLogin(coachEmail, coachPassword).requireStatus(http.StatusOK)
 }

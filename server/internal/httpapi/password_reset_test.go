@@ -34,13 +34,6 @@ func (s *testServer) postResetCode(email, code string) response {
 	return s.post("/auth/password-reset/confirm", object{"email": email, "code": code, "newPassword": newPassword})
 }
 
-func startServerWithCoach(t *testing.T) *testServer {
-	t.Helper()
-	server := startServer(t)
-	server.signUp(coachEmail)
-	return server
-}
-
 func TestResetRequestMailsTheAccountsAddress(t *testing.T) {
 	t.Parallel()
 	server := startServerWithCoach(t)
@@ -178,6 +171,18 @@ func TestNewResetCodeInvalidatesThePreviousOne(t *testing.T) {
 	server.requestResetCode()
 
 	server.postResetCode(coachEmail, previousCode).requireError(http.StatusForbidden, "reset_code_invalid")
+}
+
+func TestNewResetCodeKeepsTheCodesOfOtherAccounts(t *testing.T) {
+	t.Parallel()
+	server := startServerWithCoach(t)
+	server.signUp(otherEmail)
+	code := server.requestResetCode()
+
+	server.postResetRequest(otherEmail)
+	server.auth.WaitForBackgroundTasks()
+
+	server.postResetCode(coachEmail, code).requireStatus(http.StatusOK)
 }
 
 func TestChangePasswordInvalidatesTheResetCode(t *testing.T) {

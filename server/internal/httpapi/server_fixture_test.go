@@ -46,6 +46,13 @@ func startServer(t *testing.T, overrides ...func(*httpapi.Options)) *testServer 
 	return startServerOnDatabase(t, postgrestest.CreateSchema(t), overrides...)
 }
 
+func startServerWithCoach(t *testing.T) *testServer {
+	t.Helper()
+	server := startServer(t)
+	server.signUp(coachEmail)
+	return server
+}
+
 func startServerOnDatabase(t *testing.T, databaseURL string, overrides ...func(*httpapi.Options)) *testServer {
 	t.Helper()
 	s := &testServer{t: t, databaseURL: databaseURL, clock: &fakeClock{}, mailer: &fakeMailer{}, logs: &logBuffer{}}

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"airmark/server/internal/httpapi"
+	"airmark/server/internal/postgres/postgrestest"
 )
 
 func TestPullDuringConcurrentPushesOnTwoInstancesSeesEachRecordOnce(t *testing.T) {
@@ -34,6 +35,24 @@ func TestPullDuringConcurrentPushesOnTwoInstancesSeesEachRecordOnce(t *testing.T
 	}
 
 	assertEqual(t, slices.Sorted(slices.Values(pulledIDs)), slices.Sorted(slices.Values(listIDs(jumps))))
+}
+
+func TestPushWaitsForAnotherInstanceWhateverTheDefaultIsolation(t *testing.T) {
+	t.Parallel()
+	server := startServerOnDatabase(t, postgrestest.CreateSchema(t)+"&default_transaction_isolation=serializable")
+	coach := server.signUp(coachEmail)
+	otherPush := server.lockAccount(coach.User.ID)
+	var result response
+	var push sync.WaitGroup
+	push.Go(func() { result = coach.postSync(nil, buildJump()) })
+	server.waitForBlockedRequest(otherPush)
+
+	_, err := otherPush.Exec(t.Context(), "UPDATE users SET sync_version = 1")
+	requireNoError(t, err)
+	requireNoError(t, otherPush.Commit(t.Context()))
+	push.Wait()
+
+	result.requireStatus(http.StatusOK)
 }
 
 func TestBlockedAccountLeavesConnectionsForOtherAccounts(t *testing.T) {

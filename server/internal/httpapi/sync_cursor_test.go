@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 
 	"airmark/server/internal/api"
@@ -50,6 +51,32 @@ func TestPullIsPagedBy1000RecordsAcrossTables(t *testing.T) {
 	assertEqual(t, listIDs(firstPage.Changes), listIDs(records[:1000]))
 	assertEqual(t, listIDs(secondPage.Changes), listIDs(records[1000:]))
 	assertEqual(t, []bool{firstPage.HasMore, secondPage.HasMore}, []bool{true, false})
+}
+
+func TestPulledPageEndsOnceItHolds4MiB(t *testing.T) {
+	t.Parallel()
+	coach := startServer(t).signUp(coachEmail)
+	// Each athlete takes over 8,000 bytes, so 600 exceed 4 MiB.
+	athletes := make([]object, 600)
+	for index := range athletes {
+		athletes[index] = mergeFields(buildAthlete(), object{"notes": strings.Repeat("🏐", 2000)})
+	}
+	coach.syncFrom(coach.pushChanges(athletes[:300]...).Cursor, athletes[300:]...)
+
+	assertEqual(t, coach.syncFrom(nil).HasMore, true)
+}
+
+func TestCursorOfAPartialPullIsRefusedAfterARestoreDropsItsPush(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+	coach.syncFrom(coach.pushChanges(buildSet()).Cursor, buildJumps(1000)...)
+	restoreBackup := server.createBackup()
+	firstPage := coach.syncFrom(nil, buildJump())
+
+	restoreBackup()
+
+	coach.postSync(firstPage.Cursor).requireError(http.StatusConflict, "cursor_invalid")
 }
 
 func TestCursorFromAfterTheRestoredBackupIsRefused(t *testing.T) {

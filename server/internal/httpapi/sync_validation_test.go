@@ -58,6 +58,7 @@ var invalidValuesByBuilder = []struct {
 		{"changeId", strings.ReplaceAll(highUUID, "-", ""), reasonID},
 		{"updatedAt", "2026-03-02T15:00:00.0001Z", reasonTimestamp},
 		{"updatedAt", "2026-03-02T15:00:00+01:00", reasonTimestamp},
+		{"updatedAt", "2026-03-02T5:00:00Z", reasonTimestamp},
 		{"updatedAt", "2026-03-02T15:00:00,5Z", reasonTimestamp},
 		{"updatedAt", "2026-03-02T15:00:00." + strings.Repeat("0", 200) + "Z", reasonTimestamp},
 		{"updatedAt", "0000-12-31T00:00:00Z", reasonTimestamp},

@@ -2,6 +2,7 @@ package validation
 
 import (
 	"reflect"
+	"regexp"
 	"strconv"
 	"strings"
 	"time"
@@ -13,6 +14,9 @@ import (
 )
 
 var structValidator = newValidator()
+
+// utcTimestampPattern excludes the forms that time.Parse accepts beyond RFC 3339.
+var utcTimestampPattern = regexp.MustCompile(`^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,9})?Z$`)
 
 func newValidator() *validator.Validate {
 	validate := validator.New(validator.WithRequiredStructEnabled())
@@ -55,15 +59,13 @@ func isID(value string) bool {
 	return err == nil && parsed.String() == value
 }
 
-// isTimestamp refuses precision that the phone lacks, because both sides must order versions
-// alike. The checks after time.Parse exclude the forms that it accepts beyond RFC 3339.
+// isTimestamp refuses precision that the phone lacks, because both sides must order versions alike.
 func isTimestamp(value string) bool {
-	parsed, err := time.Parse(time.RFC3339, value)
-	if err != nil || parsed.Year() < 1 || parsed.Nanosecond()%int(time.Millisecond) != 0 {
+	if !utcTimestampPattern.MatchString(value) {
 		return false
 	}
-	return strings.HasSuffix(value, "Z") && !strings.Contains(value, ",") &&
-		len(value) <= len("2006-01-02T15:04:05.000000000Z")
+	parsed, err := time.Parse(time.RFC3339, value)
+	return err == nil && parsed.Year() >= 1 && parsed.Nanosecond()%int(time.Millisecond) == 0
 }
 
 func isDate(value string) bool {

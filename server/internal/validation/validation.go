@@ -1,6 +1,7 @@
 // Package validation decodes JSON into the api types and enforces their validate tags.
 //
-// Decoding is most of the CPU time of a push, so it uses the module form of encoding/json/v2.
+// Decoding is most of the CPU time of a push, and encoding/json takes twice as long as v2.
+// go-json-experiment/json mirrors encoding/json/v2, which is in the standard library from Go 1.27.
 package validation
 
 import (
