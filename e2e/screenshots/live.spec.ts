@@ -1,4 +1,6 @@
+import { toChanges } from '@dev/builders/seedRecords';
 import { generateDemoSeason } from '@dev/demo/season';
+import { pushChanges } from '@dev/server/apiRequests';
 import type { Page } from '@playwright/test';
 
 import {
@@ -10,10 +12,11 @@ import {
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { pressButton, pressControl } from '../support/interactions';
-import { openApp } from '../support/openApp';
+import { pressButton, pressControl, setOnline } from '../support/interactions';
+import { getSetting, openApp } from '../support/openApp';
 import { sendJumps, startSession, swipeJump, switchProtocol } from '../support/sessionSteps';
 
+const SEASON = generateDemoSeason(new Date());
 const ROSTER_NAME = 'Varsity Volleyball';
 const REBOUND_AIR_TIMES_MS = [556, 536, 545, 552, 548, 541, 535, 528, 512, 505];
 
@@ -25,7 +28,7 @@ async function testAthletes(page: Page, bestAirTimesMs: number[]) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await openApp(page, { records: generateDemoSeason(new Date()) });
+  await openApp(page, { records: SEASON });
 });
 
 test('counted set', async ({ page }) => {
@@ -104,6 +107,23 @@ test('queue', async ({ page }) => {
   await captureScreen(page, 'queue-no-matches');
   await pressButton(page, 'Add “Jordan Quill”');
   await captureScreen(page, 'queue-walk-in');
+});
+
+test('roster deleted on another phone', async ({ page }) => {
+  await startSession(page, { rosterName: ROSTER_NAME });
+  await setOnline(page, false);
+  const tokens = await page.evaluate(() =>
+    window.airmarkPreview.services.tokenStorage.loadTokens(),
+  );
+  const deletedAt = new Date().toISOString();
+  const rosters = SEASON.rosters.map(roster => ({ ...roster, deletedAt, updatedAt: deletedAt }));
+  await pushChanges(
+    { baseUrl: getSetting('E2E_API_URL'), token: tokens!.token, userId: tokens!.accountId },
+    toChanges({ rosters }),
+  );
+  await setOnline(page, true);
+  await page.getByText('This session is closed').waitFor();
+  await captureScreen(page, 'live-closed');
 });
 
 test('rotated', async ({ page, viewport }) => {

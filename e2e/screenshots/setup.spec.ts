@@ -7,6 +7,8 @@ import { pressButton } from '../support/interactions';
 import { openApp } from '../support/openApp';
 import { waitForSheetsToClose } from '../support/sessionSteps';
 
+const LONG_PRESS_MS = 1000;
+
 test('order and targets', async ({ page }) => {
   const valueField = page.getByRole('textbox', { name: 'Target value' });
   await openApp(page, { records: generateDemoSeason(new Date()) });
@@ -32,6 +34,8 @@ test('order and targets', async ({ page }) => {
   await captureScreen(page, 'setup');
   await page.evaluate(() => window.airmarkPreview.services.mat.setInRange(false));
   await captureScreen(page, 'setup-no-mat');
+  await page.getByRole('checkbox').nth(1).click({ delay: LONG_PRESS_MS });
+  await captureScreen(page, 'setup-move-menu');
 });
 
 test('no roster', async ({ page }) => {

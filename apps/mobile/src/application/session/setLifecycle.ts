@@ -13,7 +13,7 @@ export function countJumps(database: LocalDatabase, setId: string): number {
   return database.jumps.listBy('setId', setId).length;
 }
 
-export function isSetFull(database: LocalDatabase, { id, protocol }: CurrentSet): boolean {
+function isSetFull(database: LocalDatabase, { id, protocol }: CurrentSet): boolean {
   return protocol.jumpCount !== null && countJumps(database, id) >= protocol.jumpCount;
 }
 

@@ -51,7 +51,7 @@ export function isAfterDeadline(countdown: Countdown | null, event: MatEvent): b
   return event.t > countdown.matDeadlineMs;
 }
 
-export function getRemainingMs(countdown: Countdown, nowMs: number): number {
+function getRemainingMs(countdown: Countdown, nowMs: number): number {
   if (countdown.status === 'frozen') return countdown.remainingMs;
   return Math.max(0, countdown.endsAtMs - nowMs);
 }

@@ -1,6 +1,6 @@
 export const targets = {
   title: 'Targets',
-  subtitle: 'A personal target replaces the shared one.',
+  hint: 'A personal target replaces the shared one.',
   add: 'Add target',
   edit: 'Edit target',
   save: 'Save target',

@@ -1,4 +1,4 @@
-import { Button, ListGroup, ListRow, Sheet, StatusView, Tile } from '@airmark/ui';
+import { Button, ListGroup, ListRow, Sheet, StatusView, Text, Tile } from '@airmark/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
@@ -44,7 +44,6 @@ export function TargetsSheet({ defaultMetric, ...editorProps }: TargetsSheetProp
   return (
     <Sheet
       title={t('targets.title')}
-      subtitle={t('targets.subtitle')}
       action={
         <Button
           variant="surface"
@@ -76,6 +75,9 @@ export function TargetsSheet({ defaultMetric, ...editorProps }: TargetsSheetProp
           />
         ))}
       </ListGroup>
+      <Text variant="caption" color="muted" className="px-1">
+        {t('targets.hint')}
+      </Text>
       <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );

@@ -1,3 +1,6 @@
+import { buildSquad } from '@dev/builders/buildSquad';
+import { toChanges } from '@dev/builders/seedRecords';
+import { spyOnBackButton } from '@dev/testing/backButton';
 import {
   advanceTime,
   doubleTapButton,
@@ -5,8 +8,9 @@ import {
   runAction,
   typeText,
 } from '@dev/testing/interactions';
+import { TEST_ACCOUNT } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { deleteJump, listJumpRows, renderLiveSession, switchProtocol } from './sessionSteps';
 
@@ -155,13 +159,25 @@ describe('a fault', () => {
   });
 });
 
+it('says so when another phone deletes the roster', async () => {
+  const squad = buildSquad();
+  const { server, sendEvents } = await renderLiveSession(squad);
+  const deletedAt = new Date().toISOString();
+  const deletedRoster = { ...squad.rosters[0], deletedAt, updatedAt: deletedAt };
+
+  server.pushChanges(TEST_ACCOUNT.email, toChanges({ rosters: [deletedRoster] }));
+  await sendEvents('T0 L500');
+  await advanceTime(10_000);
+
+  expect(screen.getByText('This session is closed')).toBeOnTheScreen();
+});
+
 describe('leaving', () => {
   it('asks first on Android’s back button', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBackButton = spyOnBackButton();
     await renderLiveSession();
-    const [, handleBackPress] = addListener.mock.lastCall!;
 
-    await runAction(() => handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));
+    await pressBackButton();
 
     expect(screen.getByText('End this session?')).toBeOnTheScreen();
   });

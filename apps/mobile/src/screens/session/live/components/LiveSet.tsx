@@ -33,7 +33,7 @@ export function LiveSet({ currentSet, onEndSession }: LiveSetProps): ReactElemen
   return (
     <>
       <LiveFrame
-        scrollResetKey={`${currentSet.id}/${phase.name}`}
+        scrollResetKey={phase.name === 'result' ? phase.jump.id : `${currentSet.id}/${phase.name}`}
         topBar={<SessionTopBar protocolName={view.protocol.name} openOverlay={setOverlay} />}
         header={
           <>
