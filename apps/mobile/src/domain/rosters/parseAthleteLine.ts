@@ -2,6 +2,7 @@ import { MAX_BIB_LENGTH, MAX_NAME_LENGTH } from '@/domain/records/limits';
 import { normalizeLine } from '@/domain/text/normalizeText';
 
 import { formatAthleteName, type AthleteIdentity } from './athleteName';
+import { isPlaceholder } from './placeholder';
 import { splitName, type NameOrder } from './splitName';
 
 export type LineErrorReason =
@@ -19,8 +20,11 @@ export type LineResult = { athlete: AthleteIdentity } | { reason: LineErrorReaso
 const MAX_LINE_LENGTH = 500;
 
 const LETTER_PATTERN = /\p{L}/u;
-const NON_NAME_SYMBOL_PATTERN = /[@#:;=/\\|<>()[\]{}!?*\ufffd]|,\S/;
-const LIST_MARKER_PATTERN = /^(\(?\d+[.)](?!\d)\)?|[-–—*•◦▪●○■□·‣✓✔☐☑]|\[[ x]?\]) ?/;
+// \p{So} covers emoji and the replacement character. A word that starts with a digit is a quantity.
+const NON_NAME_TEXT_PATTERN = /[@#:;=/\\|<>()[\]{}!?*\p{So}]|,\S|(^| )\d/u;
+const CONJUNCTION_PATTERN = / (and|&) /;
+const LIST_MARKER_PATTERN =
+  /^(\(?\d+[.)](?!\d)\)?|[a-z][.)](?= [A-Z])|[-–—*•◦▪●○■□·‣✓✔☐☑]|\[[ x]?\]) ?/;
 const QUOTED_PATTERN = /^["“„«]([^"“”«»]*)["“”»]$|^['‘](.*)['’]$/;
 const DOUBLE_QUOTE_PATTERN = /["“”„]/g;
 // The quote in O"Neil is a mistyped apostrophe.
@@ -75,9 +79,10 @@ function exceedsLength(text: string, maxLength: number): boolean {
 /** Accepts an athlete whose name has only name-like words and whose fields are within the limits. */
 export function validateParsedAthlete(athlete: AthleteIdentity): LineResult {
   const fullName = formatAthleteName(athlete);
-  if (!hasLetter(fullName)) return { reason: 'missingName' };
+  if (!hasLetter(fullName) || isPlaceholder(fullName)) return { reason: 'missingName' };
+  if (CONJUNCTION_PATTERN.test(fullName)) return { reason: 'multipleNames' };
   if (hasUnpairedQuote(fullName)) return { reason: 'unclosedQuote' };
-  if (NON_NAME_SYMBOL_PATTERN.test(fullName) || !fullName.split(' ').every(hasLetter)) {
+  if (NON_NAME_TEXT_PATTERN.test(fullName) || !fullName.split(' ').every(hasLetter)) {
     return { reason: 'unexpectedText' };
   }
   if ([athlete.firstName, athlete.lastName].some(name => exceedsLength(name, MAX_NAME_LENGTH))) {

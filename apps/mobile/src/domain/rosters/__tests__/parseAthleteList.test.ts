@@ -36,7 +36,21 @@ describe('a list of written names', () => {
     ]);
   });
 
-  it.each(['Varsity roster 2026', 'Goalkeepers:', 'Total\t\t24'])('reports %j as a title', text => {
+  it.each(['; ', '\t'])('reports names on one line that are separated by %j', delimiter => {
+    const text = ['Maya Okafor', 'Sam Reed', 'Hana Ito'].join(delimiter);
+
+    expect(parseAthleteList(text).errors).toMatchObject([{ reason: 'multipleNames' }]);
+  });
+
+  it.each([
+    'Varsity roster 2026',
+    'Goalkeepers:',
+    'Lincoln High School',
+    'U16 Girls',
+    'Group 1',
+    'Page 1 of 2',
+    'Total\t\t24',
+  ])('reports %j as a title', text => {
     expect(parseAthleteList(`${text}\nMaya Okafor`).titles).toEqual([{ lineNumber: 1, text }]);
   });
 });
@@ -57,6 +71,9 @@ describe('a table with a header', () => {
     '#\tName\tJersey\n1\tMaya Okafor\t14',
     '| Name | Bib |\n| Maya Okafor | 14 |',
     'Name\n14 Maya Okafor',
+    'Name,Bib\nMaya Okafor,14.0',
+    'Nome;Cognome;Numero\nMaya;Okafor;14',
+    'Timestamp\tWhat is your name?\tVest no\n3/2/2026 10:01\tMaya Okafor\t14',
   ])('reads %j', text => {
     expect(parseIdentities(text)).toEqual(['Maya|Okafor|14']);
   });
@@ -117,6 +134,8 @@ describe('a table without a header', () => {
     '"Okafor, Maya",14\n"Reed, Sam",7',
     'Maya Okafor, 14, Setter\nSam Reed, 7, Libero',
     'Maya Okafor\tSetter\tF\t14\nSam Reed\tOutside hitter\tM\t7',
+    '14\tQB\tMaya Okafor\n7\tWR/DB\tSam Reed',
+    'Hawks\tMaya Okafor\t14\nHawks\tSam Reed\t7',
     '1\tMaya\tOkafor\t14\n2\tSam\tReed\t7',
     'maya@example.com\tMaya\tOkafor\t2008\t14\nsam@example.com\tSam\tReed\t2009\t7',
   ])('reads %j', text => {
@@ -127,6 +146,13 @@ describe('a table without a header', () => {
     expect(parseIdentities('Mary Kate,O’Neill\nSam,Reed')).toEqual([
       'Mary Kate|O’Neill|',
       'Sam|Reed|',
+    ]);
+  });
+
+  it('reads a column of two-word last names', () => {
+    expect(parseIdentities('María\tGarcía López\nJuan\tPérez Soto')).toEqual([
+      'María|García López|',
+      'Juan|Pérez Soto|',
     ]);
   });
 

@@ -2,7 +2,7 @@ import { groupByKey } from '@/domain/history/groupByKey';
 
 import { isNameSuffix } from '../splitName';
 import type { ColumnLayout } from './columnLayout';
-import { classifyCell, inferLayouts } from './inferLayouts';
+import { classifyCell, inferLayouts, isFullName } from './inferLayouts';
 import { parseHeader } from './parseHeader';
 import { isCsvRow, type PastedRow } from './splitRows';
 
@@ -12,13 +12,15 @@ export type ClassifiedRow = PastedRow &
 
 const MAX_TITLE_ROW_COUNT = 5;
 const TITLE_PATTERN =
-  /:$|(^| )(athletes|lineup|name|players|report|roster|season|squad|team|totals?|varsity)([ :]|$)/i;
+  /:$|(^| )(athletes|boys|coach|girls|lineup|name|players|report|roster|school|season|squad|team|totals?|varsity)([ :]|$)/i;
+const SECTION_LABEL_PATTERN = /^(grade|group|heat|page|wave) (\d+( of \d+)?|[a-z])$/i;
 const SUMMARY_LABEL_PATTERN = /^(average|mean|totals?):?$/i;
 const LAST_FIRST_BIB_PATTERN = /^ *[^\d ,]+, [^\d,]+, #?\d+ *$/;
 
 function isTitle(row: PastedRow): boolean {
   const [cell = '', ...otherCells] = row.cells.filter(Boolean);
-  return SUMMARY_LABEL_PATTERN.test(cell) || (otherCells.length === 0 && TITLE_PATTERN.test(cell));
+  if (SUMMARY_LABEL_PATTERN.test(cell)) return true;
+  return otherCells.length === 0 && (TITLE_PATTERN.test(cell) || SECTION_LABEL_PATTERN.test(cell));
 }
 
 /** Removes each header, and gives its layout to the rows below it that have the same delimiter. */
@@ -70,12 +72,18 @@ function orderNameColumns(row: PastedRow, layout: ColumnLayout): ColumnLayout {
     : layout;
 }
 
+/** A lone row such as "Maya Okafor; Sam Reed; Hana Ito" lists athletes, not one athlete's columns. */
+function isInlineList(tableRows: [PastedRow, ...PastedRow[]]): boolean {
+  const cells = tableRows[0].cells.filter(Boolean);
+  return tableRows.length === 1 && cells.length > 2 && cells.every(isFullName);
+}
+
 function applyInferredLayouts(rows: ClassifiedRow[]): ClassifiedRow[] {
   const isCsv = rows.filter(isCsvRow).length > Math.max(1, rows.length / 2);
   const tables = groupByKey(
     rows.filter(row => hasColumns(row, isCsv)),
     row => row.delimiter ?? '',
-  );
+  ).filter(tableRows => !isInlineList(tableRows));
   const layoutsByRow = new Map<ClassifiedRow, ColumnLayout | undefined>();
   for (const tableRows of tables) {
     const layouts = inferLayouts(tableRows.map(row => row.cells));

@@ -1,5 +1,6 @@
 import { removeBibPrefix } from '../athleteName';
 import { parseAthleteLine, validateParsedAthlete, type LineResult } from '../parseAthleteLine';
+import { isPlaceholder } from '../placeholder';
 import { assignNames, type NameOrder } from '../splitName';
 
 type ColumnRole = 'fullName' | 'firstName' | 'lastName' | 'bib';
@@ -7,12 +8,8 @@ type ColumnRole = 'fullName' | 'firstName' | 'lastName' | 'bib';
 /** The column index of each role that a table has. */
 export type ColumnLayout = Partial<Record<ColumnRole, number>>;
 
-const PLACEHOLDER_PATTERN = /^(#?n\/a|none|null|tba|tbc|tbd|[-?]*)$/i;
-
-/** True for an empty cell, and for text that stands for one. */
-export function isPlaceholder(cell: string): boolean {
-  return PLACEHOLDER_PATTERN.test(cell);
-}
+// Some exports write the integers of a column that has empty cells as "14.0".
+const ZERO_FRACTION_PATTERN = /\.0$/;
 
 function getCell(cells: string[], columnIndex: number | undefined): string {
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
@@ -23,7 +20,7 @@ export function parseCells(
   layout: ColumnLayout,
   nameOrder: NameOrder,
 ): LineResult {
-  const bibCell = removeBibPrefix(getCell(cells, layout.bib));
+  const bibCell = removeBibPrefix(getCell(cells, layout.bib)).replace(ZERO_FRACTION_PATTERN, '');
   const bib = isPlaceholder(bibCell) ? null : bibCell;
 
   if (layout.fullName === undefined) {

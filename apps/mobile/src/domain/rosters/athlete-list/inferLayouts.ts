@@ -1,6 +1,7 @@
 import { hasLetter } from '../parseAthleteLine';
+import { isPlaceholder } from '../placeholder';
 import { isNameParticle, isNameSuffix } from '../splitName';
-import { isPlaceholder, type ColumnLayout } from './columnLayout';
+import type { ColumnLayout } from './columnLayout';
 
 type CellKind = 'empty' | 'bib' | 'name' | 'other';
 
@@ -11,6 +12,8 @@ type Column = { cells: string[]; kind: CellKind };
 const BIB_PATTERN = /^(?!(19|20)\d\d$)(# ?)?[A-Z]?\d{1,5}[A-Z]?$/;
 const CATEGORY_PATTERN = /^([FMX]|[Ff]emale|[Mm]ale|U\d\d?)$/;
 const EMAIL_OR_QUANTITY_PATTERN = /@|^\d/;
+const ABBREVIATION_PATTERN = /^[A-Z]{1,2}(\/[A-Z]+)*$/;
+const MAX_CATEGORY_COUNT = 8;
 
 export function classifyCell(cell: string): CellKind {
   if (isPlaceholder(cell)) return 'empty';
@@ -19,7 +22,7 @@ export function classifyCell(cell: string): CellKind {
   return hasLetter(cell) && !EMAIL_OR_QUANTITY_PATTERN.test(cell) ? 'name' : 'other';
 }
 
-function isFullName(cell: string): boolean {
+export function isFullName(cell: string): boolean {
   const [firstWord = '', ...otherWords] = cell.split(' ').filter(word => !isNameSuffix(word));
   return otherWords.length > 0 && (cell.includes(',') || !isNameParticle(firstWord));
 }
@@ -51,10 +54,21 @@ function listColumnIndexes(columns: Column[], kind: CellKind): number[] {
   return columns.flatMap((column, index) => (column.kind === kind ? [index] : []));
 }
 
+/** Positions and teams are abbreviated ("QB"), or are a few values that repeat. */
+function isCategoryColumn({ cells }: Column): boolean {
+  return (
+    hasMajority(cells, cell => ABBREVIATION_PATTERN.test(cell)) ||
+    new Set(cells).size <= Math.min(MAX_CATEGORY_COUNT, cells.length / 2)
+  );
+}
+
 function inferNameColumns(columns: Column[]): ColumnLayout {
   const [index = 0] = listColumnIndexes(columns, 'name');
   const [column, nextColumn] = columns.slice(index);
   if (column === undefined || nextColumn?.kind !== 'name') return { fullName: index };
+  if (isCategoryColumn(column) && hasMajority(nextColumn.cells, isFullName)) {
+    return { fullName: index + 1 };
+  }
   // One row cannot show whether "Mary Kate" is a full name, so there the next cell decides.
   const sampleCells =
     column.cells.length > 1 ? column.cells : [...column.cells, ...nextColumn.cells];

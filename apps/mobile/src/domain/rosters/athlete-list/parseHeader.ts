@@ -2,23 +2,27 @@ import { foldText } from '@/domain/text/foldText';
 
 import type { ColumnLayout } from './columnLayout';
 
-const SUBJECT_PREFIX_PATTERN = /^(athlete|player|student|participant)s? (?=\S)/;
-const LABEL_NOISE_PATTERN = /\([^()]*\)|[ :*/]/g;
+const SUBJECT_PREFIX_PATTERN = /^((athlete|player|student|participant)s?|(what is )?your) (?=\S)/;
+const LABEL_NOISE_PATTERN = /\([^()]*\)|[ :*?/]/g;
 
 // The labels are in the form that `foldLabel` returns. In each list, an earlier one takes precedence.
 const FIRST_NAME_LABELS =
-  'firstname firstnames first fname givenname givennames given forename vorname prenom'.split(' ');
+  'firstname firstnames first fname givenname givennames given forename vorname voornaam prenom'.split(
+    ' ',
+  );
 const LAST_NAME_LABELS =
-  'lastname last lname surname familyname family nachname apellido apellidos'.split(' ');
+  'lastname last lname surname familyname family nachname achternaam cognome sobrenome apellido apellidos'.split(
+    ' ',
+  );
 const FULL_NAME_LABELS = (
-  'fullname name names lastfirst lastnamefirstname firstlast firstandlastname nom nombre ' +
+  'fullname name names lastfirst lastnamefirstname firstlast firstandlastname naam nom nome nombre ' +
   'athlete athletes player players student students participant participants'
 ).split(' ');
 const BIB_LABELS = [
-  ...['bib', 'jersey', 'uniform', 'shirt'].flatMap(noun =>
+  ...['bib', 'jersey', 'uniform', 'shirt', 'vest'].flatMap(noun =>
     ['number', 'num', 'no', '#', ''].map(suffix => noun + suffix),
   ),
-  ...'squadnumber squadno startnumber startnummer dorsal dossard number numero nummer num no nr #'.split(
+  ...'squadnumber squadno startnumber startnummer rugnummer dorsal dossard number numero nummer num no nr #'.split(
     ' ',
   ),
 ];
