@@ -57,6 +57,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     createNodeProject('unit', ['**/*.test.ts', '!**/*.integration.test.ts']),
     createNodeProject('integration', ['**/*.integration.test.ts']),
