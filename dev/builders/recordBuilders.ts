@@ -1,4 +1,4 @@
-import { computeHeightCm, computeRsi } from '@/domain/metrics/jumpMetrics';
+import { measureFlight } from '@/domain/capture/measureFlight';
 import { COUNTERMOVEMENT } from '@/domain/protocols/defaultProtocols';
 import type {
   Athlete,
@@ -108,10 +108,7 @@ export function buildJump(overrides: Partial<Jump> = {}): Jump {
     ...buildSyncFields(),
     setId: generateId(),
     index: 1,
-    airMs,
-    groundMs,
-    heightCm: computeHeightCm(airMs),
-    rsi: groundMs === null ? null : computeRsi(airMs, groundMs),
+    ...measureFlight({ airMs, groundMs }),
     takeoffAt: DEFAULT_TIMESTAMP,
     ...overrides,
   };

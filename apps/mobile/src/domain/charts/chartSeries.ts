@@ -6,7 +6,7 @@ import {
 import { listSessionPoints, type SessionPoint } from '@/domain/history/trends';
 import { computeImprovement, type Metric } from '@/domain/metrics/metric';
 import type { MetricSummary } from '@/domain/metrics/statistics';
-import { convertToCm, roundForDisplay, type LengthUnit } from '@/domain/metrics/units';
+import { roundForDisplay, toStoredValue, type LengthUnit } from '@/domain/metrics/units';
 import { isInRange, type TimeRange } from '@/domain/periods/period';
 import { getPrimaryMetric, type Protocol } from '@/domain/protocols/protocol';
 
@@ -90,7 +90,7 @@ export function findNearestPoint({ points }: ChartSeries, timeMs: number): Chart
   );
 }
 
-/** The last displayed value less the first, in the metric's stored unit. */
+/** The last displayed value minus the first, in the metric's stored unit. */
 export function computeChange(
   { metric, firstPoint, lastPoint }: ChartSeries,
   units: LengthUnit,
@@ -98,7 +98,7 @@ export function computeChange(
   const change =
     roundForDisplay(metric, lastPoint.value, units) -
     roundForDisplay(metric, firstPoint.value, units);
-  return metric === 'height' ? convertToCm(change, units) : change;
+  return toStoredValue(metric, change, units);
 }
 
 /** The latest snapshot of each protocol in `results` (oldest first), in order of first use. */

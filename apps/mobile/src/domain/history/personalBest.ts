@@ -1,6 +1,6 @@
 import { listCountedJumps } from '@/domain/metrics/countedJumps';
 import { computeImprovement, getMetricValue, type Metric } from '@/domain/metrics/metric';
-import { convertToCm, roundForDisplay, type LengthUnit } from '@/domain/metrics/units';
+import { roundForDisplay, toStoredValue, type LengthUnit } from '@/domain/metrics/units';
 import { getPrimaryMetric } from '@/domain/protocols/protocol';
 
 import { summarizeResults, type AthleteResult } from './athleteResult';
@@ -14,7 +14,7 @@ export type PersonalBest = {
 };
 
 /**
- * Returns null unless `result` beats all of `earlierResults`, of which there must be one, on its
+ * Returns null unless `result` beats all of `earlierResults`, which must not be empty, on its
  * primary metric. Values are compared as displayed, so an improvement never rounds to zero.
  */
 export function findPersonalBest(
@@ -36,6 +36,5 @@ export function findPersonalBest(
   });
   if (difference <= 0 || bestJump === undefined) return null;
 
-  const improvement = metric === 'height' ? convertToCm(difference, units) : difference;
-  return { jumpId: bestJump.id, metric, improvement };
+  return { jumpId: bestJump.id, metric, improvement: toStoredValue(metric, difference, units) };
 }

@@ -13,6 +13,11 @@ export function convertToCm(length: number, units: LengthUnit): number {
   return length * CM_PER_UNIT[units];
 }
 
+/** Converts a number in the display unit to the metric's stored unit. */
+export function toStoredValue(metric: Metric, displayValue: number, units: LengthUnit): number {
+  return metric === 'height' ? convertToCm(displayValue, units) : displayValue;
+}
+
 /** Formats a stored (metric) value in the display unit, without the unit symbol. */
 export function formatMetricValue(metric: Metric, value: number, units: LengthUnit): string {
   const displayValue = metric === 'height' ? convertFromCm(value, units) : value;

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { formatAthleteName, type AthleteIdentity } from '@/domain/rosters/athleteName';
+import { foldAthleteName, type AthleteIdentity } from '@/domain/rosters/athleteName';
 import { parseAthleteLine, type LineErrorReason } from '@/domain/rosters/parseAthleteLine';
-import { foldText } from '@/domain/text/foldText';
 
 type WalkInError = LineErrorReason | 'alreadyQueued' | 'ambiguous';
 
@@ -12,16 +11,16 @@ type WalkInFormOptions = {
   formatError: (error: WalkInError) => string;
 };
 
-/** The members of `athletes` that `identity` can mean. A different bib marks a namesake. */
+/** The members of `athletes` with the name of `identity`, and with its bib if it has one. */
 export function listMatchingAthletes<T extends AthleteIdentity>(
   athletes: readonly T[],
   identity: AthleteIdentity,
 ): T[] {
-  const foldedName = foldText(formatAthleteName(identity));
+  const foldedName = foldAthleteName(identity);
   return athletes.filter(
     athlete =>
       (identity.bib === null || identity.bib === athlete.bib) &&
-      foldText(formatAthleteName(athlete)) === foldedName,
+      foldAthleteName(athlete) === foldedName,
   );
 }
 

@@ -1,6 +1,4 @@
-import { foldText } from '@/domain/text/foldText';
-
-import { formatAthleteName, type AthleteIdentity } from './athleteName';
+import { foldAthleteName, type AthleteIdentity } from './athleteName';
 import type { AthleteList, LineError } from './parseAthleteList';
 
 /** The coach's decision on a line: the athlete to add, or null to leave the line out. */
@@ -15,10 +13,6 @@ export type PreviewRow = { lineNumber: number } & (
   | { kind: 'ignored'; text: string }
 );
 
-function foldName(athlete: AthleteIdentity): string {
-  return foldText(formatAthleteName(athlete));
-}
-
 /**
  * A name on the roster is a duplicate whatever its bib, because bibs change between seasons.
  * Within one list, equal names with different bibs are different athletes.
@@ -27,10 +21,10 @@ function markDuplicates(
   list: AthleteList,
   rosterAthletes: readonly AthleteIdentity[],
 ): PreviewRow[] {
-  const rosterNames = new Set(rosterAthletes.map(foldName));
+  const rosterNames = new Set(rosterAthletes.map(foldAthleteName));
   const seenKeys = new Set<string>();
   return list.athletes.map(({ lineNumber, ...athlete }) => {
-    const name = foldName(athlete);
+    const name = foldAthleteName(athlete);
     const key = `${name}\n${athlete.bib ?? ''}`;
     if (rosterNames.has(name)) return { lineNumber, kind: 'skipped', athlete, reason: 'onRoster' };
     if (seenKeys.has(key)) return { lineNumber, kind: 'skipped', athlete, reason: 'repeated' };

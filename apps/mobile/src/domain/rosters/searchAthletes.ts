@@ -1,6 +1,6 @@
 import { foldText } from '@/domain/text/foldText';
 
-import { formatAthleteName, type AthleteIdentity } from './athleteName';
+import { foldAthleteName, type AthleteIdentity } from './athleteName';
 
 type SearchKeys = { name: string; bib: string };
 
@@ -10,7 +10,7 @@ const searchKeysCache = new WeakMap<AthleteIdentity, SearchKeys>();
 function getSearchKeys(athlete: AthleteIdentity): SearchKeys {
   const cachedKeys = searchKeysCache.get(athlete);
   if (cachedKeys) return cachedKeys;
-  const keys = { name: foldText(formatAthleteName(athlete)), bib: foldText(athlete.bib ?? '') };
+  const keys = { name: foldAthleteName(athlete), bib: foldText(athlete.bib ?? '') };
   searchKeysCache.set(athlete, keys);
   return keys;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { AIR_MS_RANGE, GROUND_MS_RANGE } from '@/domain/capture/flightRules';
 import { computeHeightCm, computeRsi } from '@/domain/metrics/jumpMetrics';
 import { METRICS, type Metric } from '@/domain/metrics/metric';
-import { convertToCm, roundForDisplay, type LengthUnit } from '@/domain/metrics/units';
+import { roundForDisplay, toStoredValue, type LengthUnit } from '@/domain/metrics/units';
 import type { NumberRange } from '@/domain/records/limits';
 import { parseDecimal } from '@/domain/text/parseDecimal';
 
@@ -26,11 +26,6 @@ type TargetFormMessages = {
 
 export function getDefaultComparator(metric: Metric): TargetRule['comparator'] {
   return metric === 'ground' ? 'lte' : 'gte';
-}
-
-/** Converts a number in the display unit to the metric's stored unit. */
-export function toStoredValue(metric: Metric, displayValue: number, units: LengthUnit): number {
-  return metric === 'height' ? convertToCm(displayValue, units) : displayValue;
 }
 
 /** Excludes values that no valid jump can have, such as seconds typed for milliseconds. */

@@ -21,7 +21,7 @@ describe('buildResults', () => {
     ]);
   });
 
-  it('keeps protocols and athletes apart', () => {
+  it('groups by athlete and protocol', () => {
     const sets = [
       buildRecordedSet([30], { athleteId }),
       buildRecordedSet([30], { athleteId, protocolSnapshot: SQUAT_JUMP }),

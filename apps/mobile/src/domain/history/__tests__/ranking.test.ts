@@ -44,7 +44,9 @@ describe('rankResults', () => {
   });
 
   it('makes every rank one more than the number of better displayed values', () => {
-    const heightsArbitrary = fc.array(fc.integer({ min: 3000, max: 3100 }).map(n => n / 100));
+    const heightsArbitrary = fc.array(
+      fc.integer({ min: 3000, max: 3100 }).map(hundredths => hundredths / 100),
+    );
     const unitsArbitrary = fc.constantFrom<LengthUnit>('cm', 'in');
     const property = fc.property(heightsArbitrary, unitsArbitrary, (heightsCm, units) => {
       const roundHeight = (heightCm: number) => roundForDisplay('height', heightCm, units);

@@ -17,7 +17,7 @@ it('reads a name with a bib', () => {
   });
 });
 
-it('accepts a namesake with another bib', () => {
+it('accepts a queued name with another bib', () => {
   expect(schema.parse({ name: '23 Zoë Brandt' }).bib).toBe('23');
 });
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { getMetricValue, type JumpMeasurements } from '@/domain/metrics/metric';
-import { toStoredValue } from '@/domain/targets/targetForm';
+import { toStoredValue } from '@/domain/metrics/units';
 import { evaluateTarget, type TargetRule } from '@/domain/targets/targets';
 import { useMetricFormat } from '@/hooks/useMetricFormat';
 
