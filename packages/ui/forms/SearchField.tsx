@@ -7,9 +7,19 @@ import { Icon } from '../display/Icon';
 import { useUiLabels } from '../provider/UiLabels';
 import { FramedInput } from './FramedInput';
 
-type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
+type SearchFieldProps = {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
+};
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  onFocusChange,
+}: SearchFieldProps): ReactElement {
   const labels = useUiLabels();
   return (
     <FramedInput
@@ -18,6 +28,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       placeholder={label}
       value={value}
       onChangeText={onChangeText}
+      onFocus={() => onFocusChange?.(true)}
+      onBlur={() => onFocusChange?.(false)}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

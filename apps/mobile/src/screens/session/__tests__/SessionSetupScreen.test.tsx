@@ -36,6 +36,15 @@ it('reorders an athlete through an accessibility action', async () => {
   expect(screen.getByRole('heading', { name: 'Tess Whitford' })).toBeOnTheScreen();
 });
 
+it('hides the plan during a search', async () => {
+  await renderSetup({ records: buildSquad(30) });
+  expect(screen.getByText('Countermovement ×3')).toBeOnTheScreen();
+
+  await typeText('Search name or bib', 'petrov');
+
+  expect(screen.queryByText('Countermovement ×3')).toBeNull();
+});
+
 it('cannot start without a selected athlete', async () => {
   await renderSetup();
 

@@ -6,10 +6,11 @@ import {
   SECTION_GAP,
   SectionHeader,
 } from '@airmark/ui';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { NoAthleteMatches } from '@/components/athletes/NoAthleteMatches';
 import type { Athlete } from '@/domain/records/records';
@@ -46,7 +47,7 @@ function OrderHeader({ draft }: OrderHeaderProps): ReactElement {
 
 type OrderListProps = {
   draft: SetupDraft;
-  /** Scrolls with the list. */
+  /** Scrolls with the list. A search hides it, so that the matches fit above the keyboard. */
   header: ReactElement;
   onOpenMoveMenu: (athlete: Athlete) => void;
   onEditTarget: (athlete: Athlete) => void;
@@ -62,6 +63,10 @@ export function OrderList({
   const { formatText } = useMetricFormat();
   const { athletes, choices } = draft;
   const { query, setQuery, matches } = useAthleteSearch(athletes);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  // Android's back button hides the keyboard, but the field keeps its focus.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const isSearching = query !== '' || (isSearchFocused && isKeyboardVisible);
 
   function renderRow({ item: athlete, drag, isActive }: RenderItemParams<Athlete>): ReactElement {
     const target = choices.targets.find(({ athleteId }) => athleteId === athlete.id);
@@ -105,7 +110,7 @@ export function OrderList({
       ListEmptyComponent={<NoAthleteMatches />}
       ListHeaderComponent={
         <View className="pt-1.5">
-          {header}
+          {!isSearching && header}
           <OrderHeader draft={draft} />
           {athletes.length >= MIN_ATHLETE_COUNT_FOR_SEARCH && (
             <View className="pb-3">
@@ -113,6 +118,7 @@ export function OrderList({
                 label={t('common.searchAthletes')}
                 value={query}
                 onChangeText={setQuery}
+                onFocusChange={setIsSearchFocused}
               />
             </View>
           )}
