@@ -23,6 +23,12 @@ const LETTER_PATTERN = /\p{L}/u;
 // \p{So} covers emoji and the replacement character. A word that starts with a digit is a quantity.
 const NON_NAME_TEXT_PATTERN = /[@#:;=/\\|<>()[\]{}!?*\p{So}]|,\S|(^| )\d/u;
 const CONJUNCTION_PATTERN = / (and|&) /;
+const ROLE_WORDS = new Set(
+  (
+    'cb db dl ds gk lb mb ol pf pg qb rb sf sg wr captain catcher center defender forward ' +
+    'freshman goalkeeper guard hitter libero midfielder pitcher setter sophomore striker'
+  ).split(' '),
+);
 const LIST_MARKER_PATTERN =
   /^(\(?\d+[.)](?!\d)\)?|[a-z][.)](?= [A-Z])|[-–—*•◦▪●○■□·‣✓✔☐☑]|\[[ x]?\]) ?/;
 const QUOTED_PATTERN = /^["“„«]([^"“”«»]*)["“”»]$|^['‘](.*)['’]$/;
@@ -72,6 +78,12 @@ function extractBib(text: string): { fullName: string; bib: string | null } {
   return { fullName: text, bib: null };
 }
 
+/** True for "Sam Reed QB", but not for "Sam Pitcher", whose second word is the last name. */
+function endsWithRole(fullName: string): boolean {
+  const words = fullName.toLowerCase().split(' ');
+  return words.length > 2 && ROLE_WORDS.has(words.at(-1) ?? '');
+}
+
 function exceedsLength(text: string, maxLength: number): boolean {
   return [...text].length > maxLength;
 }
@@ -97,6 +109,7 @@ export function parseAthleteLine(text: string, nameOrder: NameOrder = 'firstLast
   const entry = normalizeEntry(text);
   if (entry.length > MAX_LINE_LENGTH) return { reason: 'nameTooLong' };
   const { fullName, bib } = extractBib(entry);
+  if (endsWithRole(fullName)) return { reason: 'unexpectedText' };
   const names = splitName(fullName, nameOrder);
   return names ? validateParsedAthlete({ ...names, bib }) : { reason: 'multipleNames' };
 }
