@@ -44,6 +44,16 @@ describe('countermovement jumps', () => {
       'T0 L150 T600 L1100',
       [buildUnconfirmed(150), buildJump(500)],
     ],
+    [
+      'treats a 3,000 ms contact as a rebound',
+      'T0 L500 T3500 L4000',
+      [buildJump(500), buildJump(500, 3000)],
+    ],
+    [
+      'treats a 3,001 ms contact as a rest',
+      'T0 L500 T3501 L4001',
+      [buildJump(500), buildJump(500)],
+    ],
     ['leaves a 1,110 ms flight unconfirmed', 'T0 L1110', [buildUnconfirmed(1110)]],
     ['rejects a 1,201 ms flight', 'T0 L1201', [buildInvalid('airTimeAboveMaximum')]],
     ['rejects a 50 ms flight', 'T1000 L1050', [buildInvalid('airTimeBelowMinimum')]],

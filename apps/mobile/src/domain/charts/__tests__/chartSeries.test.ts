@@ -92,6 +92,12 @@ describe('allTimeBest', () => {
     expect(buildSeries(buildResults([40], [35]))?.allTimeBest?.isPersonalBest).toBe(false);
   });
 
+  it('is not a personal best on a metric other than the primary one', () => {
+    const results = [500, 520].map(airMs => buildResult([{ airMs }]));
+
+    expect(buildSeries(results, { metric: 'air' })?.allTimeBest?.isPersonalBest).toBe(false);
+  });
+
   it('is absent with one session', () => {
     expect(buildSeries(buildResults([40]))?.allTimeBest).toBeNull();
   });

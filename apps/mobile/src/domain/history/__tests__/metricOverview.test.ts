@@ -2,7 +2,7 @@ import { buildResult } from '@dev/builders/resultBuilders';
 
 import { DEPTH_JUMP, SQUAT_JUMP } from '@/domain/protocols/defaultProtocols';
 
-import { buildMetricOverview } from '../metricOverview';
+import { buildMetricOverview, buildPrimaryOverview } from '../metricOverview';
 
 describe('buildMetricOverview', () => {
   it('names the protocol of the best and of the recent value', () => {
@@ -26,5 +26,16 @@ describe('buildMetricOverview', () => {
 
   it('is null for a metric that was never measured', () => {
     expect(buildMetricOverview([buildResult([42])], 'rsi')).toBeNull();
+  });
+});
+
+describe('buildPrimaryOverview', () => {
+  it('takes the recent value from the protocol of the trend', () => {
+    const results = [
+      buildResult([30], { sessionId: 'monday', protocol: SQUAT_JUMP }),
+      buildResult([40], { sessionId: 'monday' }),
+    ];
+
+    expect(buildPrimaryOverview(results)).toMatchObject({ recent: { value: 30 }, trend: [30] });
   });
 });

@@ -36,6 +36,10 @@ describe('createAthleteFormSchema', () => {
     expect(parseForm({ massKg }).data?.massKg).toBe(72.5);
   });
 
+  it.each([20, 250])('accepts a mass of %d kg', massKg => {
+    expect(parseForm({ massKg: String(massKg) }).data?.massKg).toBe(massKg);
+  });
+
   it.each(['02', '#02'])('stores the bib %j as "02"', bib => {
     expect(parseForm({ bib }).data?.bib).toBe('02');
   });
