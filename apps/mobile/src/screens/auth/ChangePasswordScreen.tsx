@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-} from '@/components/forms/credentialInputProps';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '@/components/forms/credentialInputProps';
 import { FormExitGuard } from '@/components/forms/FormExitGuard';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { NavigationBar } from '@/components/NavigationBar';
@@ -15,6 +12,7 @@ import { useCredentialSchemas } from '@/hooks/useCredentialSchemas';
 import { useServerForm } from '@/hooks/useServerForm';
 
 import { AuthForm } from './components/AuthForm';
+import { NewPasswordField } from './components/CredentialFields';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,15 +48,7 @@ export function ChangePasswordScreen(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <FormTextField
-        {...NEW_PASSWORD_INPUT_PROPS}
-        control={form.control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint')}
-        returnKeyType="go"
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={form.submit} />
       <FormExitGuard isDirty={form.formState.isDirty} isSaved={form.isSuccess} />
     </AuthForm>
   );

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  EMAIL_INPUT_PROPS,
-} from '@/components/forms/credentialInputProps';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '@/components/forms/credentialInputProps';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useAuth, useAuthState } from '@/hooks/useAuth';
 import { useCredentialSchemas } from '@/hooks/useCredentialSchemas';
@@ -14,6 +11,7 @@ import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
 import { AuthForm } from './components/AuthForm';
+import { EmailField } from './components/CredentialFields';
 import { SignInLogo } from './components/SignInLogo';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
@@ -47,12 +45,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       {expiredEmail ? (
         <Banner title={t('auth.signIn.expiredTitle')} message={t('auth.signIn.expiredMessage')} />
       ) : null}
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        placeholder={t('auth.emailPlaceholder')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

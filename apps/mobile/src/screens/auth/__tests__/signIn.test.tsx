@@ -125,11 +125,17 @@ describe('Sign in', () => {
     expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password');
   });
 
-  it('explains a sign-out by the server and fills in the email', async () => {
+  it('explains a sign-out by the server', async () => {
     await renderApp({ configure: ({ server }) => server.endAuthSessions() });
     await waitForUpdates();
 
     expect(screen.getByText('You were signed out')).toBeOnTheScreen();
+  });
+
+  it('fills in the email after a sign-out by the server', async () => {
+    await renderApp({ configure: ({ server }) => server.endAuthSessions() });
+    await waitForUpdates();
+
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('coach@example.com');
   });
 

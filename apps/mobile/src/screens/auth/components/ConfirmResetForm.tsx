@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { NEW_PASSWORD_INPUT_PROPS } from '@/components/forms/credentialInputProps';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useAuth } from '@/hooks/useAuth';
 import { useCredentialSchemas } from '@/hooks/useCredentialSchemas';
 import { useServerForm } from '@/hooks/useServerForm';
 
 import { AuthForm } from './AuthForm';
+import { NewPasswordField } from './CredentialFields';
 import { ResendCodeButton } from './ResendCodeButton';
 
 type ConfirmResetFormProps = { email: string; onBack: () => void };
@@ -45,15 +45,7 @@ export function ConfirmResetForm({ email, onBack }: ConfirmResetFormProps): Reac
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <FormTextField
-        {...NEW_PASSWORD_INPUT_PROPS}
-        control={form.control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint')}
-        returnKeyType="go"
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={form.submit} />
     </AuthForm>
   );
 }

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { EMAIL_INPUT_PROPS } from '@/components/forms/credentialInputProps';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { NavigationBar } from '@/components/NavigationBar';
 import { useAuth } from '@/hooks/useAuth';
 import { useCredentialSchemas } from '@/hooks/useCredentialSchemas';
 import { useServerForm } from '@/hooks/useServerForm';
 
 import { AuthForm } from './AuthForm';
+import { EmailField } from './CredentialFields';
 
 type RequestResetFormProps = { initialEmail: string; onSent: (email: string) => void };
 
@@ -33,12 +32,9 @@ export function RequestResetForm({ initialEmail, onSent }: RequestResetFormProps
       subtitle={t('auth.requestReset.subtitle')}
       submitLabel={t('auth.requestReset.submit')}
     >
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        placeholder={t('auth.emailPlaceholder')}
         returnKeyType="send"
         onSubmitEditing={form.submit}
       />
