@@ -56,7 +56,7 @@ it('ends with a step-off', () => {
   expect(buildScript(COUNTERMOVEMENT).at(-1)).toEqual({ type: 'takeoff', delayMs: 1500 });
 });
 
-it('lowers the jumps as the athlete tires', () => {
+it('reduces the air time with fatigue', () => {
   const airTimesMs = detectOutcomes(CONTINUOUS_JUMPS).flatMap(outcome =>
     outcome.kind === 'jump' ? outcome.airMs : [],
   );

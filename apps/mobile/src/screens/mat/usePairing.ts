@@ -9,28 +9,28 @@ import { getPairingPhase, type PairingPhase } from './pairingPhase';
 /** Asks for permission, then scans whenever Bluetooth becomes ready or the app returns to the foreground. */
 export function usePairing(): PairingPhase {
   const { mat } = useAccount();
-  const [isPermissionSettled, setIsPermissionSettled] = useState(false);
+  const [isPermissionResolved, setIsPermissionResolved] = useState(false);
   const isBluetoothReady = useMatState(state => state.bluetoothState === 'ready');
 
   useEffect(() => {
     void mat.requestPermission().then(() => {
       mat.startScan();
-      setIsPermissionSettled(true);
+      setIsPermissionResolved(true);
     });
   }, [mat]);
 
   useEffect(() => {
-    if (!isPermissionSettled || !isBluetoothReady) return;
+    if (!isPermissionResolved || !isBluetoothReady) return;
     // The scan outlives the screen, so that reopening the screen does not use up a scan start.
     mat.startScan();
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') mat.startScan();
     });
     return () => subscription.remove();
-  }, [mat, isPermissionSettled, isBluetoothReady]);
+  }, [mat, isPermissionResolved, isBluetoothReady]);
 
-  // Until this visit's scan starts, `scanStatus` still describes an earlier one.
+  // Until this screen starts its scan, `scanStatus` still describes an earlier one.
   return useMatState(state =>
-    getPairingPhase(isPermissionSettled ? state : { ...state, scanStatus: 'scanning' }),
+    getPairingPhase(isPermissionResolved ? state : { ...state, scanStatus: 'scanning' }),
   );
 }

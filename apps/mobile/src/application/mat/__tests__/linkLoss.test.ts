@@ -77,7 +77,7 @@ it('stops retrying after 30 s', async () => {
   expect(getState()).toMatchObject({ status: 'reconnectFailed', reconnectDeadlineMs: null });
 });
 
-it('reconnects by hand after the retries have ended', async () => {
+it('reconnects manually after the retries have ended', async () => {
   const { connection, getState } = await launchAndFailReconnecting();
 
   connection.reconnect();
@@ -86,7 +86,7 @@ it('reconnects by hand after the retries have ended', async () => {
   expect(getState().status).toBe('connected');
 });
 
-it('gives a reconnection by hand another 30 s', async () => {
+it('gives a manual reconnection another 30 s', async () => {
   const { connection, getState } = await launchAndLoseLink();
   await advanceTime(45_000);
 

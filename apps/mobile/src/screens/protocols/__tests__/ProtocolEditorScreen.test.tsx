@@ -99,7 +99,7 @@ describe('saving', () => {
     ]);
   });
 
-  it('replaces an edited protocol', async () => {
+  it('replaces an edited protocol once after a double tap', async () => {
     const protocol = buildCustomProtocol();
     const { listStoredProtocols } = await openProtocols({ records: { protocols: [protocol] } });
     await pressButton(/Approach jump/);

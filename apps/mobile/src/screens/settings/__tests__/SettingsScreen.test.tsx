@@ -14,10 +14,15 @@ import { getSettings } from '@/data/local/settings';
 
 import { renderSettings } from './renderSettings';
 
-it('shows the email and the app version', async () => {
+it('shows the account’s email', async () => {
   await renderSettings();
 
   expect(screen.getByText('coach@example.com')).toBeOnTheScreen();
+});
+
+it('shows the app version', async () => {
+  await renderSettings();
+
   expect(screen.getByText(/^Airmark \d+\.\d+\.\d+$/)).toBeOnTheScreen();
 });
 
@@ -56,7 +61,7 @@ describe('preferred mat', () => {
     expect(screen.getByRole('button', { name: /Preferred mat/ })).toHaveTextContent(/Gym mat/);
   });
 
-  it('is forgotten after a confirmation', async () => {
+  it('is forgotten after a double tap on the confirmation', async () => {
     await renderSettings();
 
     await pressButton('Forget this mat');
