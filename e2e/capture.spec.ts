@@ -80,6 +80,7 @@ test('7. Delete and undo', async ({ page }) => {
   await expect(page.getByLabel('Mean: 31.3 cm')).toBeVisible();
 });
 
+// `npm run bench` measures the duration of each step.
 test('8. Athlete cycling', async ({ page }) => {
   await openApp(page, { records: buildSquad(60) });
   await startSession(page);
@@ -89,6 +90,7 @@ test('8. Athlete cycling', async ({ page }) => {
     await pressButton(page, /^Next: /);
   }
 
+  await expect(page.getByText('Athlete 1 of 60')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Maya Okafor' })).toBeVisible();
 });
 
@@ -96,11 +98,15 @@ test('9. Protocol switch', async ({ page }) => {
   await openApp(page, { records: buildSquad() });
   await startSession(page);
   await sendJumps(page, [500, 520]);
+  const completedSetPush = page.waitForRequest(
+    request => request.postData()?.includes('"state":"complete"') ?? false,
+  );
 
   await switchProtocol(page, SQUAT_JUMP);
 
   await expect(page.getByRole('button', { name: 'Protocol: Squat jump ×3' })).toBeVisible();
   await expect(page.getByLabel('0 of 3 jumps')).toBeVisible();
+  expect((await completedSetPush).postData()).toContain('"name":"Countermovement ×3"');
   await endSession(page);
   await expect(page.getByRole('button', { name: /Maya Okafor/ })).toContainText('33.2 cm');
 });
