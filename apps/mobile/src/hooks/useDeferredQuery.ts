@@ -11,8 +11,12 @@ import { useQueryResult } from './useQueryResult';
  */
 export function useDeferredQuery<T>(
   query: (database: LocalDatabase) => Generator<void, T>,
+  sliceMs?: number,
 ): T | undefined {
   const { database } = useAccount();
-  const deferredQuery = useMemo(() => createDeferredQuery(database, query), [database, query]);
+  const deferredQuery = useMemo(
+    () => createDeferredQuery(database, query, sliceMs),
+    [database, query, sliceMs],
+  );
   return useQueryResult(deferredQuery);
 }

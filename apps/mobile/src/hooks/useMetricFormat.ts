@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import { getSettings } from '@/data/local/settings';
 import type { Metric } from '@/domain/metrics/metric';
 import { formatMetricValue, type LengthUnit } from '@/domain/metrics/units';
+import { i18n } from '@/i18n/i18n';
 
 import { useLocalQuery } from './useLocalQuery';
 
@@ -18,27 +16,32 @@ export type MetricFormat = {
   formatText: (metric: Metric, value: number | null) => string;
 };
 
+function createMetricFormat(units: LengthUnit): MetricFormat {
+  const lengthSymbol = i18n.t(`metrics.unit.${units}`);
+  const timeSymbol = i18n.t('metrics.unit.ms');
+
+  function getUnit(metric: Metric): string | undefined {
+    if (metric === 'rsi') return undefined;
+    return metric === 'height' ? lengthSymbol : timeSymbol;
+  }
+
+  function formatParts(metric: Metric, value: number | null): FormattedMetric {
+    if (value === null) return { value: i18n.t('metrics.missingValue'), unit: undefined };
+    return { value: formatMetricValue(metric, value, units), unit: getUnit(metric) };
+  }
+
+  function formatText(metric: Metric, storedValue: number | null): string {
+    const { value, unit } = formatParts(metric, storedValue);
+    return unit ? `${value} ${unit}` : value;
+  }
+
+  return { units, getUnit, formatParts, formatText };
+}
+
+// Created once, because every list row formats values and the app's language never changes.
+const FORMATS_BY_UNITS = { cm: createMetricFormat('cm'), in: createMetricFormat('in') };
+
 /** Formats stored metric values in the account's units. */
 export function useMetricFormat(): MetricFormat {
-  const { t } = useTranslation();
-  const { units } = useLocalQuery(getSettings);
-
-  return useMemo(() => {
-    function getUnit(metric: Metric): string | undefined {
-      if (metric === 'rsi') return undefined;
-      return t(`metrics.unit.${metric === 'height' ? units : 'ms'}`);
-    }
-
-    function formatParts(metric: Metric, value: number | null): FormattedMetric {
-      if (value === null) return { value: t('metrics.missingValue'), unit: undefined };
-      return { value: formatMetricValue(metric, value, units), unit: getUnit(metric) };
-    }
-
-    function formatText(metric: Metric, storedValue: number | null): string {
-      const { value, unit } = formatParts(metric, storedValue);
-      return unit ? `${value} ${unit}` : value;
-    }
-
-    return { units, getUnit, formatParts, formatText };
-  }, [t, units]);
+  return FORMATS_BY_UNITS[useLocalQuery(getSettings).units];
 }

@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createStore } from 'zustand';
 
-import { IsScreenFocusedContext } from '@/hooks/useQueryResult';
+import { ScreenFocusContext } from '@/hooks/useQueryResult';
 
 export function ScreenFocusProvider({ children }: PropsWithChildren): ReactElement {
   const isFocused = useIsFocused();
-  return <IsScreenFocusedContext value={isFocused}>{children}</IsScreenFocusedContext>;
+  const [focusStore] = useState(() => createStore(() => isFocused));
+  useLayoutEffect(() => focusStore.setState(isFocused), [focusStore, isFocused]);
+  return <ScreenFocusContext value={focusStore}>{children}</ScreenFocusContext>;
 }

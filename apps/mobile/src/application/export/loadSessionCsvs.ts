@@ -1,6 +1,6 @@
 import { readRecordedSet } from '@/application/history/recordedSets';
 import type { LocalDatabase } from '@/data/local/localDatabase';
-import { formatCsvRows, type ExportedSet } from '@/domain/export/csvRows';
+import { createCsvRowFormatter, type ExportedSet } from '@/domain/export/csvRows';
 import type { SessionCsv } from '@/domain/export/sessionCsv';
 import { sortOldestFirst } from '@/domain/history/chronology';
 import { groupByKey } from '@/domain/history/groupByKey';
@@ -9,7 +9,6 @@ import type { JumpSet, Session } from '@/domain/records/records';
 
 import type { ExportSource } from './exportSource';
 
-/** A pause between steps can last a frame, so shorter steps would mostly wait. */
 const STEP_ROW_COUNT = 500;
 
 /** Without `sets`, every set of the session is exported. */
@@ -56,6 +55,7 @@ export function* loadSessionCsvs(
   onProgress: (fraction: number) => void,
 ): Generator<void, SessionCsv[]> {
   const sessions = source ? sortOldestFirst(listSourceSessions(database, source)) : [];
+  const formatCsvRows = createCsvRowFormatter();
   const sessionCsvs: SessionCsv[] = [];
   let stepRowCount = 0;
   for (const [sessionIndex, session] of sessions.entries()) {

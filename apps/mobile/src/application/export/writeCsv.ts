@@ -1,10 +1,7 @@
-import { runInSlices } from '@/data/local/runInSlices';
+import { LONG_SLICE_MS, runInSlices } from '@/data/local/runInSlices';
 import { CSV_HEADER } from '@/domain/export/csvRows';
 import type { SessionCsv } from '@/domain/export/sessionCsv';
 import type { CsvFile } from '@/platform/sharing/CsvSharing';
-
-/** A pause between slices can last a frame, so shorter slices would mostly wait. */
-const SLICE_MS = 30;
 
 type SessionText = Pick<SessionCsv, 'text'>;
 
@@ -22,5 +19,5 @@ export function writeCsv(
   sessions: readonly SessionText[],
   signal: AbortSignal,
 ): Promise<void> {
-  return runInSlices(appendSessions(file, sessions), { sliceMs: SLICE_MS, signal });
+  return runInSlices(appendSessions(file, sessions), { sliceMs: LONG_SLICE_MS, signal });
 }

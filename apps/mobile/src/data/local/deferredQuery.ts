@@ -9,14 +9,20 @@ import { runInSlices, waitForNextTask } from './runInSlices';
 export function createDeferredQuery<T>(
   database: LocalDatabase,
   query: (database: LocalDatabase) => Generator<void, T>,
+  sliceMs?: number,
 ): LiveQuery<T | undefined> {
   const { tracker } = database;
   let outcome: { result: T | undefined } | { error: unknown } = { result: undefined };
+  /** Set on unsubscribing if `outcome` is current, so that it survives until the next write. */
+  let lastRun: { readKeys: Set<string>; revision: number } | undefined;
 
   function runQuery(readKeys: Set<string>, signal: AbortSignal): Promise<T> {
     const steps = tracker.collectReads(readKeys, () => query(database));
     const runStep = () => steps.next();
-    return runInSlices({ next: () => tracker.collectReads(readKeys, runStep) }, { signal });
+    return runInSlices(
+      { next: () => tracker.collectReads(readKeys, runStep) },
+      { sliceMs, signal },
+    );
   }
 
   return {
@@ -27,9 +33,9 @@ export function createDeferredQuery<T>(
     subscribe(onChange) {
       const abortController = new AbortController();
       const { signal } = abortController;
-      const readKeys = new Set<string>();
+      const readKeys = lastRun?.readKeys ?? new Set<string>();
       let isRunning = false;
-      let isStale = true;
+      let isStale = lastRun?.revision !== tracker.getRevision();
 
       async function refreshResult(): Promise<void> {
         isRunning = true;
@@ -58,6 +64,7 @@ export function createDeferredQuery<T>(
       return () => {
         unsubscribe();
         abortController.abort();
+        lastRun = isRunning ? undefined : { readKeys, revision: tracker.getRevision() };
       };
     },
   };

@@ -17,6 +17,7 @@ import { createLocalWriter } from './localWriter';
 import { recoverFiles } from './recoverFiles';
 import { createSyncStore, type SyncStore } from './syncStore';
 import { createTable, type ListableTable, type Table } from './table';
+import { createVisibility } from './visibility';
 
 export type LocalDatabase = {
   accountId: string;
@@ -51,7 +52,8 @@ export function openLocalDatabase({
   recoverFiles(files);
   const { records, tracker } = files;
   const writer = createLocalWriter(files);
-  const context = { records, writer, clock, generateId };
+  const visibility = createVisibility(records, tracker);
+  const context = { records, visibility, writer, clock, generateId };
 
   return {
     accountId,

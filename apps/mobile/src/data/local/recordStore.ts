@@ -16,6 +16,11 @@ import { isNewerVersion } from './versions';
 /** An undefined `record` removes the stored version. */
 type RecordUpdate = { type: RecordType; id: string; record: SyncFields | undefined };
 
+/** `next` is undefined if the record was removed. */
+type Replacement = { type: RecordType; previous: SyncFields; next: SyncFields | undefined };
+
+type ReplacementListener = (replacement: Replacement) => void;
+
 /** The records and indexes of the `records` file. Reads include tombstones and orphans. */
 export type RecordStore = {
   get: (type: RecordType, id: string) => SyncFields | undefined;
@@ -28,9 +33,13 @@ export type RecordStore = {
   merge: (typedRecords: readonly TypedRecord[]) => void;
   /** Returns a function that restores the current stored versions of these records. */
   prepareRollback: (typedRecords: readonly TypedRecord[]) => () => void;
+  /** Calls `listener` during each write that replaces or removes a stored version. */
+  subscribeToReplacements: (listener: ReplacementListener) => void;
 };
 
 export function createRecordStore(store: CountedStore, tracker: ChangeTracker): RecordStore {
+  const replacementListeners: ReplacementListener[] = [];
+
   function readRecord(key: string): SyncFields | undefined {
     return store.get(key) as SyncFields | undefined;
   }
@@ -75,6 +84,10 @@ export function createRecordStore(store: CountedStore, tracker: ChangeTracker): 
       tracker.markChanged(key);
       markIndexesChanged(type, previousRecord);
       markIndexesChanged(type, value);
+      if (previousRecord === undefined) return;
+      replacementListeners.forEach(listener =>
+        listener({ type, previous: previousRecord, next: value }),
+      );
     });
   }
 
@@ -110,6 +123,9 @@ export function createRecordStore(store: CountedStore, tracker: ChangeTracker): 
         record: readRecord(buildRecordKey(type, id)),
       }));
       return () => writeRecords(updates);
+    },
+    subscribeToReplacements(listener) {
+      replacementListeners.push(listener);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { groupByKey } from '@/domain/history/groupByKey';
 import type { RecordType, SyncFields } from '@/domain/records/records';
 
 export type ParentField = 'rosterId' | 'athleteId' | 'sessionId' | 'setId';
@@ -17,8 +18,12 @@ const RELATIONS: Relation[] = [
 /** The types that have an index of all their ids. Every insertion rewrites that index. */
 export const LISTABLE_TYPES: ReadonlySet<RecordType> = new Set(['roster', 'protocol', 'session']);
 
-export function listParentRelations(childType: RecordType): Relation[] {
-  return RELATIONS.filter(relation => relation.childType === childType);
+const RELATIONS_BY_CHILD_TYPE = new Map(
+  groupByKey(RELATIONS, relation => relation.childType).map(group => [group[0].childType, group]),
+);
+
+export function listParentRelations(childType: RecordType): readonly Relation[] {
+  return RELATIONS_BY_CHILD_TYPE.get(childType) ?? [];
 }
 
 export function listChildRelations(parentType: RecordType): Relation[] {

@@ -1,11 +1,12 @@
 import type { RecordFields, RecordType, SyncFields } from '@/domain/records/records';
 import type { Clock } from '@/platform/clock/Clock';
 import type { TypedRecord } from './changes';
-import { getVisibleRecord, hasMoved, isVisible, listUndeletedChildren } from './hierarchy';
+import { hasMoved, listUndeletedChildren } from './hierarchy';
 import type { LocalWriter } from './localWriter';
 import type { RecordStore } from './recordStore';
 import { listParentRelations, type ParentField } from './relations';
 import { buildTombstone, computeUpdatedAt } from './versions';
+import type { Visibility } from './visibility';
 
 /**
  * Reads hide a record that is deleted, or whose parent is deleted or absent. They return cached
@@ -32,6 +33,7 @@ export type ListableTable<T extends SyncFields, Field extends ParentField = neve
 
 type TableContext = {
   records: RecordStore;
+  visibility: Visibility;
   writer: LocalWriter;
   clock: Clock;
   generateId: () => string;
@@ -39,8 +41,9 @@ type TableContext = {
 
 export function createTable<T extends SyncFields>(
   type: RecordType,
-  { records, writer, clock, generateId }: TableContext,
+  { records, visibility, writer, clock, generateId }: TableContext,
 ): ListableTable<T, ParentField> {
+  const { isVisible, getVisibleRecord } = visibility;
   const parentRelations = listParentRelations(type);
 
   function buildVersionFields(previous?: SyncFields): Pick<SyncFields, 'updatedAt' | 'changeId'> {
@@ -79,17 +82,17 @@ export function createTable<T extends SyncFields>(
   }
 
   return {
-    get: id => getVisibleRecord(records, type, id) as T | undefined,
+    get: id => getVisibleRecord(type, id) as T | undefined,
     listAll: () =>
-      records.listByType(type).filter(record => isVisible(records, record, parentRelations)) as T[],
+      records.listByType(type).filter(record => isVisible(record, parentRelations)) as T[],
     listBy(field, parentId) {
       const relation = parentRelations.find(candidate => candidate.field === field);
       if (relation === undefined) throw new Error(`Type ${type} has no index on ${field}`);
-      if (getVisibleRecord(records, relation.parentType, parentId) === undefined) return [];
+      if (getVisibleRecord(relation.parentType, parentId) === undefined) return [];
       const otherRelations = parentRelations.filter(candidate => candidate !== relation);
       return records
         .listChildren(relation, parentId)
-        .filter(record => isVisible(records, record, otherRelations)) as T[];
+        .filter(record => isVisible(record, otherRelations)) as T[];
     },
     create: (fields, id = generateId()) =>
       saveRecord(buildRecord(fields, id, getPreviousVersion(id))),

@@ -2,6 +2,8 @@ import Papa from 'papaparse';
 
 import { isJumpExcluded, listVisibleJumps, type RecordedSet } from '@/domain/metrics/countedJumps';
 import { formatMetricValue } from '@/domain/metrics/units';
+import type { Protocol } from '@/domain/protocols/protocol';
+import type { Jump } from '@/domain/records/records';
 import type { AthleteIdentity } from '@/domain/rosters/athleteName';
 
 const LINE_END = '\r\n';
@@ -19,34 +21,38 @@ export type ExportedSet = {
   sessionDate: string;
 };
 
-/** Returns one terminated line for each visible jump of the set. Numbers are always metric. */
-export function formatCsvRows({ set, athlete, rosterName, sessionDate }: ExportedSet): string[] {
-  const protocol = set.protocolSnapshot;
-  // Only the set's columns can need quoting, so they are encoded once for all of its jumps.
-  const setColumns = Papa.unparse(
-    [
-      [
-        athlete.firstName,
-        athlete.lastName,
-        athlete.bib,
-        rosterName,
-        sessionDate,
-        protocol.name,
-        protocol.jumpType,
-        set.id,
-      ],
-    ],
-    { escapeFormulae: FORMULA_PATTERN },
-  );
-  return listVisibleJumps(set).map(jump => {
-    const jumpColumns = [
-      jump.index,
-      formatMetricValue('height', jump.heightCm, 'cm'),
-      jump.airMs,
-      jump.groundMs ?? '',
-      jump.rsi === null ? '' : formatMetricValue('rsi', jump.rsi, 'cm'),
-      isJumpExcluded(jump, protocol),
-    ].join(',');
-    return `${setColumns},${jumpColumns}${LINE_END}`;
-  });
+function formatJumpColumns(jump: Jump, protocol: Protocol): string {
+  return [
+    jump.index,
+    formatMetricValue('height', jump.heightCm, 'cm'),
+    jump.airMs,
+    jump.groundMs ?? '',
+    jump.rsi === null ? '' : formatMetricValue('rsi', jump.rsi, 'cm'),
+    isJumpExcluded(jump, protocol),
+  ].join(',');
+}
+
+/**
+ * The formatter returns one terminated line for each visible jump of a set. Numbers are always
+ * metric. Thousands of sets share a few names, so it encodes each distinct text once.
+ */
+export function createCsvRowFormatter(): (exportedSet: ExportedSet) => string[] {
+  const cellsByText = new Map<string, string>();
+
+  function encodeCell(text: string): string {
+    const cachedCell = cellsByText.get(text);
+    if (cachedCell !== undefined) return cachedCell;
+    const cell = Papa.unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
+    cellsByText.set(text, cell);
+    return cell;
+  }
+
+  return ({ set, athlete: { firstName, lastName, bib }, rosterName, sessionDate }) => {
+    const protocol = set.protocolSnapshot;
+    const texts = [firstName, lastName, bib ?? '', rosterName, sessionDate, protocol.name];
+    const setColumns = [...texts.map(encodeCell), protocol.jumpType, set.id].join(',');
+    return listVisibleJumps(set).map(
+      jump => `${setColumns},${formatJumpColumns(jump, protocol)}${LINE_END}`,
+    );
+  };
 }

@@ -8,7 +8,7 @@ import {
   type AthleteResult,
 } from './athleteResult';
 import { compareWithBaseline, type BaselineComparison } from './baseline';
-import { findLatestProtocol, listRecentBests, listSessionPoints } from './trends';
+import { findLatestProtocol, listRecentBests } from './trends';
 
 /** A value with the result that it came from. */
 type SourcedValue = { value: number; result: AthleteResult };
@@ -23,7 +23,7 @@ function findBestValue(results: readonly AthleteResult[], metric: Metric): Sourc
 }
 
 function findRecentValue(results: readonly AthleteResult[], metric: Metric): SourcedValue | null {
-  const sessionId = listSessionPoints(results, metric).at(-1)?.sessionId;
+  const sessionId = results.findLast(result => summarizeResults([result], metric))?.sessionId;
   const recentResults = results.filter(result => result.sessionId === sessionId);
   return findBestValue(recentResults, metric);
 }

@@ -44,13 +44,15 @@ export function listProtocolsByUsage(results: readonly AthleteResult[]): Protoco
     .map(([result]) => result.protocol);
 }
 
+function hasPrimaryValue(result: AthleteResult): boolean {
+  return summarizeResults([result], getPrimaryMetric(result.protocol)) !== null;
+}
+
 /** The most used protocol of the latest session in `results` (oldest first) that has a value. */
 export function findLatestProtocol(results: readonly AthleteResult[]): Protocol | undefined {
-  const measuredResults = results.filter(
-    result => summarizeResults([result], getPrimaryMetric(result.protocol)) !== null,
-  );
-  const sessionId = measuredResults.at(-1)?.sessionId;
-  return listProtocolsByUsage(measuredResults.filter(result => result.sessionId === sessionId))[0];
+  const sessionId = results.findLast(hasPrimaryValue)?.sessionId;
+  const sessionResults = results.filter(result => result.sessionId === sessionId);
+  return listProtocolsByUsage(sessionResults.filter(hasPrimaryValue))[0];
 }
 
 /** Follows the latest protocol through `results` (oldest first). */

@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
+import { createStore } from 'zustand';
 import { buildRoster } from '@dev/builders/recordBuilders';
 import type { Account } from '@/application/account/Account';
 import { createTestPhone } from '@/data/local/__tests__/testPhone';
@@ -8,7 +9,7 @@ import { updateSettings } from '@/data/local/settings';
 import { AccountContext } from '../useAccount';
 import { useDeferredQuery } from '../useDeferredQuery';
 import { useLocalQuery } from '../useLocalQuery';
-import { IsScreenFocusedContext } from '../useQueryResult';
+import { ScreenFocusContext } from '../useQueryResult';
 
 const countRosters = (database: LocalDatabase) => database.rosters.listAll().length;
 const countSessions = (database: LocalDatabase) => database.sessions.listAll().length;
@@ -25,10 +26,10 @@ function renderQuery<Query, Result>(useQuery: (query: Query) => Result, query: Q
   const { database } = createTestPhone();
   database.rosters.create(buildRoster());
   const account = { database } as Account;
-  const screenState = { isFocused: true };
+  const focusStore = createStore<boolean>(() => true);
   const wrapper = ({ children }: PropsWithChildren) => (
     <AccountContext value={account}>
-      <IsScreenFocusedContext value={screenState.isFocused}>{children}</IsScreenFocusedContext>
+      <ScreenFocusContext value={focusStore}>{children}</ScreenFocusContext>
     </AccountContext>
   );
   const view = renderHook(useQuery, { initialProps: query, wrapper });
@@ -36,10 +37,7 @@ function renderQuery<Query, Result>(useQuery: (query: Query) => Result, query: Q
     ...view,
     database,
     addRoster: () => act(() => void database.rosters.create(buildRoster())),
-    setFocused(isFocused: boolean) {
-      screenState.isFocused = isFocused;
-      view.rerender(query);
-    },
+    setFocused: (isFocused: boolean) => act(() => focusStore.setState(isFocused)),
   };
 }
 
@@ -87,6 +85,15 @@ describe('useLocalQuery', () => {
 
     setFocused(true);
     expect(result.current).toBe(2);
+  });
+
+  it('does not render when its screen is covered', () => {
+    const useCountedQuery = jest.fn(useLocalQuery<number>);
+    const { setFocused } = renderQuery(useCountedQuery, countRosters);
+
+    setFocused(false);
+
+    expect(useCountedQuery).toHaveBeenCalledTimes(1);
   });
 });
 

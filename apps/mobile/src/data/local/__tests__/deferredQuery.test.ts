@@ -59,6 +59,41 @@ it('stops when it is unsubscribed', async () => {
   expect(afterRead).not.toHaveBeenCalled();
 });
 
+it('does not rerun for a new subscription if nothing was written', async () => {
+  const { deferredQuery, unsubscribe, afterRead } = observeRosterCount();
+  await jest.runAllTimersAsync();
+  unsubscribe();
+
+  deferredQuery.subscribe(jest.fn());
+  await jest.runAllTimersAsync();
+
+  expect(afterRead).toHaveBeenCalledTimes(1);
+});
+
+it('sees a write that came between two subscriptions', async () => {
+  const { database, deferredQuery, unsubscribe } = observeRosterCount();
+  await jest.runAllTimersAsync();
+  unsubscribe();
+  database.rosters.create(buildRoster());
+
+  deferredQuery.subscribe(jest.fn());
+  await jest.runAllTimersAsync();
+
+  expect(deferredQuery.getResult()).toBe(1);
+});
+
+it('sees a write that follows a new subscription', async () => {
+  const { database, deferredQuery, unsubscribe } = observeRosterCount();
+  await jest.runAllTimersAsync();
+  unsubscribe();
+  deferredQuery.subscribe(jest.fn());
+
+  database.rosters.create(buildRoster());
+  await jest.runAllTimersAsync();
+
+  expect(deferredQuery.getResult()).toBe(1);
+});
+
 it("rethrows the query's error to its reader", async () => {
   const { deferredQuery, afterRead } = observeRosterCount();
   afterRead.mockImplementation(() => {

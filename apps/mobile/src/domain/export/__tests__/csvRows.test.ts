@@ -4,12 +4,13 @@ import Papa from 'papaparse';
 
 import { DEPTH_JUMP, REPEATED_JUMPS } from '@/domain/protocols/defaultProtocols';
 
-import { CSV_HEADER, formatCsvRows, type ExportedSet } from '../csvRows';
+import { createCsvRowFormatter, CSV_HEADER, type ExportedSet } from '../csvRows';
 
 const athlete = { firstName: 'Maya', lastName: 'Okafor', bib: '02' };
 
 function formatRows(overrides: Partial<ExportedSet>) {
   const set = buildRecordedSet([{ airMs: 500 }], { id: 'set-1' });
+  const formatCsvRows = createCsvRowFormatter();
   return formatCsvRows({
     set,
     athlete,
