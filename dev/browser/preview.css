@@ -31,6 +31,7 @@
 input,
 textarea {
   outline: none;
+  resize: none;
 }
 
 body {
@@ -50,4 +51,10 @@ body {
 /* On a phone, smaller nested text does not make its line taller. */
 .font-measurement > span {
   line-height: 0;
+}
+
+/* A covered screen keeps its layout on a phone. With none, FlashList would render every row. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { use, type PropsWithChildren, type ReactElement } from 'react';
+import { use, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,8 @@ import { FooterHeightContext } from './Screen';
 
 // Leaves room below the caret for the rest of the field and its error.
 const FOCUSED_FIELD_MARGIN = 48;
+
+const DRAW_DISTANCE = 250;
 
 function useContentPadding(): ViewStyle {
   const insets = useSafeAreaInsets();
@@ -35,11 +37,14 @@ export function ScreenScrollView({ children }: PropsWithChildren): ReactElement 
   );
 }
 
-/** The virtualized body of a `Screen`. */
+/** The virtualized body of a `Screen`. Its first frame renders only the visible rows. */
 export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
   const padding = useContentPadding();
+  const [isLoaded, setIsLoaded] = useState(false);
   return (
     <FlashList
+      drawDistance={isLoaded ? DRAW_DISTANCE : 0}
+      onLoad={() => setIsLoaded(true)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -7,9 +7,7 @@ import {
 } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-function Separator(): ReactElement {
-  return <View className="mx-4 h-px bg-border" />;
-}
+const SEPARATOR = <View className="mx-4 h-px bg-border" />;
 
 /** A card of rows with a separator between them. */
 export function ListGroup({ children, className = '', ...props }: ViewProps): ReactElement {
@@ -22,7 +20,7 @@ export function ListGroup({ children, className = '', ...props }: ViewProps): Re
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Separator />}
+            {index > 0 && SEPARATOR}
             {row}
           </Fragment>
         ))}
@@ -38,7 +36,7 @@ export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps)
     <View
       className={`overflow-hidden bg-surface ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}
     >
-      {!isFirst && <Separator />}
+      {!isFirst && SEPARATOR}
       {children}
     </View>
   );

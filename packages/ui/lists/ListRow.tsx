@@ -5,7 +5,7 @@ import { Pressable, View, type AccessibilityProps } from 'react-native';
 import { Icon } from '../display/Icon';
 import { Text, type TextColor } from '../display/Text';
 
-const ROW_CLASS_NAME = 'min-h-14.5 flex-1 flex-row items-center gap-3 px-4 py-2';
+const ROW_CLASS_NAME = 'min-h-14.5 flex-row items-center gap-3 px-4 py-2';
 
 type ListRowProps = AccessibilityProps & {
   /** A string, or nested `Text` elements. */
@@ -50,24 +50,27 @@ export function ListRow({
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
     </>
   );
+  const className = action ? `${ROW_CLASS_NAME} flex-1` : ROW_CLASS_NAME;
+  const row = onPress ? (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      className={`${className} active:opacity-60`}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View className={className} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+  if (!action) return row;
   return (
     <View className="flex-row items-center">
-      {onPress ? (
-        <Pressable
-          role="button"
-          onPress={() => onPress()}
-          onLongPress={onLongPress}
-          className={`${ROW_CLASS_NAME} active:opacity-60`}
-          {...accessibilityProps}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View className={ROW_CLASS_NAME} {...accessibilityProps}>
-          {content}
-        </View>
-      )}
-      {action ? <View className="-ml-3 pr-2">{action}</View> : null}
+      {row}
+      <View className="-ml-3 pr-2">{action}</View>
     </View>
   );
 }

@@ -28,7 +28,6 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
     return (
       <MissingRecordScreen
         icon={CalendarX}
-
         title={t('history.session.missingTitle')}
         message={t('history.session.missingMessage')}
       />

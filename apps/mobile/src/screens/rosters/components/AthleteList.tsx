@@ -1,5 +1,4 @@
-import { ListGroupItem, ScreenList, SearchField } from '@airmark/ui';
-import { useNavigation } from '@react-navigation/native';
+import { ScreenList, SearchField } from '@airmark/ui';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,8 +9,9 @@ import type { RosterTrend } from '@/domain/history/trends';
 import type { Athlete } from '@/domain/records/records';
 import { useAthleteSearch } from '@/hooks/useAthleteSearch';
 
+import { useDeferredLowerRows } from '../useDeferredLowerRows';
 import { AthleteListHeader } from './AthleteListHeader';
-import { AthleteRow, EditableAthleteRow } from './AthleteRow';
+import { AthleteRow } from './AthleteRow';
 
 type AthleteListProps = {
   athletes: Athlete[];
@@ -22,33 +22,15 @@ type AthleteListProps = {
 
 export function AthleteList({ athletes, trend, header }: AthleteListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { query, setQuery, matches } = useAthleteSearch(athletes);
+  const rows = useDeferredLowerRows(matches);
   const [isEditing, setIsEditing] = useState(false);
   const [athleteToDelete, setAthleteToDelete] = useState<Athlete | null>(null);
-
-  function renderRow(athlete: Athlete): ReactElement {
-    const { id: athleteId, rosterId } = athlete;
-    return isEditing ? (
-      <EditableAthleteRow
-        athlete={athlete}
-        onEdit={() => navigation.navigate('AthleteForm', { rosterId, athleteId })}
-        onDelete={() => setAthleteToDelete(athlete)}
-      />
-    ) : (
-      <AthleteRow
-        athlete={athlete}
-        trend={trend}
-        onPress={() => navigation.navigate('AthleteDetail', { athleteId })}
-      />
-    );
-  }
 
   return (
     <>
       <ScreenList
-        data={matches}
-        keyExtractor={athlete => athlete.id}
+        data={rows}
         ListHeaderComponent={
           <>
             <View className="gap-3.5">
@@ -63,7 +45,7 @@ export function AthleteList({ athletes, trend, header }: AthleteListProps): Reac
               <AthleteListHeader
                 protocol={trend?.protocol}
                 isEditing={isEditing}
-                onToggleEditing={() => setIsEditing(!isEditing)}
+                onEditingChange={setIsEditing}
               />
             )}
           </>
@@ -74,9 +56,14 @@ export function AthleteList({ athletes, trend, header }: AthleteListProps): Reac
           </View>
         }
         renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            {renderRow(item)}
-          </ListGroupItem>
+          <AthleteRow
+            athlete={item}
+            trend={trend}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            isEditing={isEditing}
+            onDelete={setAthleteToDelete}
+          />
         )}
       />
       {athleteToDelete && (

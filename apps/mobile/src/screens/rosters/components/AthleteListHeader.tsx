@@ -1,5 +1,5 @@
 import { Button, SectionHeader } from '@airmark/ui';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProtocolText } from '@/components/protocols/useProtocolText';
@@ -9,13 +9,13 @@ type AthleteListHeaderProps = {
   /** The protocol of the results in the rows. */
   protocol: Protocol | undefined;
   isEditing: boolean;
-  onToggleEditing: () => void;
+  onEditingChange: (isEditing: boolean) => void;
 };
 
-export function AthleteListHeader({
+export const AthleteListHeader = memo(function AthleteListHeader({
   protocol,
   isEditing,
-  onToggleEditing,
+  onEditingChange,
 }: AthleteListHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { getShortName } = useProtocolText();
@@ -32,9 +32,9 @@ export function AthleteListHeader({
           size="small"
           label={t(isEditing ? 'common.done' : 'common.edit')}
           accessibilityLabel={t(isEditing ? 'common.done' : 'rosters.detail.editList')}
-          onPress={onToggleEditing}
+          onPress={() => onEditingChange(!isEditing)}
         />
       }
     />
   );
-}
+});

@@ -1,7 +1,8 @@
-import { IconButton, ListRow, Sparkline } from '@airmark/ui';
+import { IconButton, ListGroupItem, ListRow, Sparkline } from '@airmark/ui';
+import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,14 +17,11 @@ import { useMetricFormat } from '@/hooks/useMetricFormat';
 
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
-type AthleteRowProps = {
-  athlete: Athlete;
-  trend: RosterTrend | null | undefined;
-  onPress: () => void;
-};
+type TrendRowProps = { athlete: Athlete; trend: RosterTrend | null | undefined };
 
-export function AthleteRow({ athlete, trend, onPress }: AthleteRowProps): ReactElement {
+function TrendRow({ athlete, trend }: TrendRowProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatText } = useMetricFormat();
   const isNarrow = useIsNarrowWindow();
   const bests = trend?.bestsByAthleteId.get(athlete.id);
@@ -50,19 +48,17 @@ export function AthleteRow({ athlete, trend, onPress }: AthleteRowProps): ReactE
         )
       }
       hasChevron={!latestResult}
-      onPress={onPress}
+      onPress={() => navigation.navigate('AthleteDetail', { athleteId: athlete.id })}
     />
   );
 }
 
-type EditableAthleteRowProps = { athlete: Athlete; onEdit: () => void; onDelete: () => void };
+type EditableRowProps = { athlete: Athlete; onDelete: (athlete: Athlete) => void };
 
-export function EditableAthleteRow({
-  athlete,
-  onEdit,
-  onDelete,
-}: EditableAthleteRowProps): ReactElement {
+function EditableRow({ athlete, onDelete }: EditableRowProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: athleteId, rosterId } = athlete;
   const name = formatAthleteName(athlete);
   return (
     <ListRow
@@ -74,16 +70,38 @@ export function EditableAthleteRow({
             variant="link"
             icon={Pencil}
             label={t('athletes.editNamed', { name })}
-            onPress={onEdit}
+            onPress={() => navigation.navigate('AthleteForm', { rosterId, athleteId })}
           />
           <IconButton
             variant="plain"
             icon={Trash}
             label={t('athletes.deleteNamed', { name })}
-            onPress={onDelete}
+            onPress={() => onDelete(athlete)}
           />
         </View>
       }
     />
   );
 }
+
+type AthleteRowProps = TrendRowProps &
+  EditableRowProps & { isFirst: boolean; isLast: boolean; isEditing: boolean };
+
+export const AthleteRow = memo(function AthleteRow({
+  athlete,
+  trend,
+  isFirst,
+  isLast,
+  isEditing,
+  onDelete,
+}: AthleteRowProps): ReactElement {
+  return (
+    <ListGroupItem isFirst={isFirst} isLast={isLast}>
+      {isEditing ? (
+        <EditableRow athlete={athlete} onDelete={onDelete} />
+      ) : (
+        <TrendRow athlete={athlete} trend={trend} />
+      )}
+    </ListGroupItem>
+  );
+});

@@ -5,6 +5,7 @@ import { countRosterJumps } from '@/application/rosters/jumpCounts';
 import type { RosterSummary } from '@/application/rosters/rosterQueries';
 import { TypedDeleteDialog } from '@/components/rosters/TypedDeleteDialog';
 import type { LocalDatabase } from '@/data/local/localDatabase';
+import { LONG_SLICE_MS } from '@/data/local/runInSlices';
 import { useAccount } from '@/hooks/useAccount';
 import { useDeferredQuery } from '@/hooks/useDeferredQuery';
 import { useOpenSession } from '@/hooks/useOpenSession';
@@ -22,6 +23,7 @@ export function DeleteRosterDialog({
   const openSession = useOpenSession();
   const jumpCount = useDeferredQuery(
     useCallback((database: LocalDatabase) => countRosterJumps(database, roster.id), [roster.id]),
+    LONG_SLICE_MS,
   );
   const message =
     jumpCount === undefined

@@ -19,6 +19,27 @@ type ProtocolSelectorProps = {
   onSelect: (protocolId: string) => void;
 };
 
+type ProtocolSheetProps = ProtocolSelectorProps & { onClose: () => void };
+
+function ProtocolSheet({ results, protocol, onSelect, onClose }: ProtocolSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const options = listProtocolsByUsage(results).map(option => ({
+    value: option.id,
+    label: option.name,
+    description: joinCaption(formatTotals(t, computeTotals(filterByProtocol(results, option.id)))),
+    leading: <ProtocolPictogram protocol={option} />,
+  }));
+  return (
+    <OptionSheet
+      title={t('history.filters.protocol')}
+      options={options}
+      value={protocol.id}
+      onSelect={onSelect}
+      onClose={onClose}
+    />
+  );
+}
+
 /** A picker of the session's protocols, or just the name if it has only one. */
 export function ProtocolSelector({
   results,
@@ -28,16 +49,10 @@ export function ProtocolSelector({
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { jumpCount } = computeTotals(filterByProtocol(results, protocol.id));
-  const options = listProtocolsByUsage(results).map(option => ({
-    value: option.id,
-    label: option.name,
-    description: joinCaption(formatTotals(t, computeTotals(filterByProtocol(results, option.id)))),
-    leading: <ProtocolPictogram protocol={option} />,
-  }));
 
   return (
     <View className="min-h-11 flex-row items-center justify-between gap-3 pr-1">
-      {options.length > 1 ? (
+      {results.some(result => result.protocol.id !== protocol.id) ? (
         <Chip
           hasMenu
           label={protocol.name}
@@ -53,10 +68,9 @@ export function ProtocolSelector({
         {t('common.jumpCount', { count: jumpCount })}
       </Text>
       {isPickerOpen && (
-        <OptionSheet
-          title={t('history.filters.protocol')}
-          options={options}
-          value={protocol.id}
+        <ProtocolSheet
+          results={results}
+          protocol={protocol}
           onSelect={onSelect}
           onClose={() => setIsPickerOpen(false)}
         />

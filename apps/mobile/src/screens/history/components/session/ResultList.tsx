@@ -1,13 +1,18 @@
 import { ListGroupItem, ScreenList, SegmentedControl, Spinner, Text } from '@airmark/ui';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { SessionDetail } from '@/application/history/sessionDetail';
 import { sortByDecline } from '@/domain/history/baseline';
+import type { Protocol } from '@/domain/protocols/protocol';
 
-import type { ProtocolResults, ResultRow } from '../../useProtocolResults';
+import { useProtocolResults, type ResultRow } from '../../useProtocolResults';
 import { BaselineRow } from './BaselineRow';
+import { ProtocolSelector } from './ProtocolSelector';
 import { RankingRow } from './RankingRow';
+import { SessionTitle } from './SessionTitle';
+import { TotalsCard } from './TotalsCard';
 
 function BaselineMethod(): ReactElement {
   const { t } = useTranslation();
@@ -19,13 +24,20 @@ function BaselineMethod(): ReactElement {
 }
 
 type ResultListProps = {
-  results: ProtocolResults;
-  header: ReactNode;
+  detail: SessionDetail;
+  protocol: Protocol;
+  onSelectProtocol: (protocolId: string) => void;
   onSelectAthlete: (athleteId: string) => void;
 };
 
-export function ResultList({ results, header, onSelectAthlete }: ResultListProps): ReactElement {
+export const ResultList = memo(function ResultList({
+  detail,
+  protocol,
+  onSelectProtocol,
+  onSelectAthlete,
+}: ResultListProps): ReactElement {
   const { t } = useTranslation();
+  const results = useProtocolResults(detail, protocol);
   const [view, setView] = useState<'ranking' | 'baseline'>('ranking');
   const viewOptions = [
     { value: 'ranking', label: t('history.session.ranking') },
@@ -59,7 +71,13 @@ export function ResultList({ results, header, onSelectAthlete }: ResultListProps
       )}
       ListHeaderComponent={
         <View className="gap-2.5 pb-3.5">
-          {header}
+          <SessionTitle detail={detail} />
+          <TotalsCard results={results} />
+          <ProtocolSelector
+            results={detail.results}
+            protocol={protocol}
+            onSelect={onSelectProtocol}
+          />
           <SegmentedControl
             label={t('history.session.view')}
             options={viewOptions}
@@ -72,4 +90,4 @@ export function ResultList({ results, header, onSelectAthlete }: ResultListProps
       ListFooterComponent={view === 'baseline' ? <BaselineMethod /> : null}
     />
   );
-}
+});

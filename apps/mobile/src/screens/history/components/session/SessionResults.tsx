@@ -5,12 +5,8 @@ import type { SessionDetail } from '@/application/history/sessionDetail';
 import type { AthleteResult } from '@/domain/history/athleteResult';
 import type { Protocol } from '@/domain/protocols/protocol';
 
-import { useProtocolResults } from '../../useProtocolResults';
 import { AthleteSetsSheet } from './AthleteSetsSheet';
-import { ProtocolSelector } from './ProtocolSelector';
 import { ResultList } from './ResultList';
-import { SessionTitle } from './SessionTitle';
-import { TotalsCard } from './TotalsCard';
 
 function sortProtocolFirst(results: readonly AthleteResult[], protocolId: string): AthleteResult[] {
   return [
@@ -34,7 +30,6 @@ export function SessionResults({
   onSelectProtocol,
 }: SessionResultsProps): ReactElement {
   const navigation = useNavigation();
-  const protocolResults = useProtocolResults(detail, protocol);
   const [athleteId, setAthleteId] = useState(initialAthleteId);
   const closeSets = () => setAthleteId(undefined);
   const athlete = athleteId === undefined ? undefined : detail.athleteById.get(athleteId);
@@ -43,18 +38,9 @@ export function SessionResults({
   return (
     <>
       <ResultList
-        results={protocolResults}
-        header={
-          <>
-            <SessionTitle detail={detail} />
-            <TotalsCard results={protocolResults} />
-            <ProtocolSelector
-              results={detail.results}
-              protocol={protocol}
-              onSelect={onSelectProtocol}
-            />
-          </>
-        }
+        detail={detail}
+        protocol={protocol}
+        onSelectProtocol={onSelectProtocol}
         onSelectAthlete={setAthleteId}
       />
       {athlete && athleteResults.length > 0 && (
