@@ -11,17 +11,15 @@ import type { ScreenProps } from '@/screens/ScreenProps';
 import { ExportPreviewCard } from './components/ExportPreviewCard';
 import { ShareFooter } from './components/ShareFooter';
 import { SourcePicker } from './components/SourcePicker';
-import { useExportPreview } from './components/useExportPreview';
-import { useExportSource } from './components/useExportSource';
+import { useExportPreview } from './useExportPreview';
+import { useExportSource } from './useExportSource';
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const selection = useExportSource(route.params);
   const [period, setPeriod] = useState<Period>({ kind: 'all' });
-  // A session has one date, so a period could only hide it.
-  const hasPeriod = selection.scope !== 'session';
-  const range = hasPeriod ? resolvePeriod(period, clock.now()) : null;
+  const range = resolvePeriod(period, clock.now());
   const preview = useExportPreview(selection.source, selection.records, range);
 
   return (
@@ -31,12 +29,8 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
     >
       <ScreenScrollView>
         <SourcePicker selection={selection} />
-        {hasPeriod && (
-          <>
-            <SectionHeader title={t('csvExport.dates')} className="-mb-3" />
-            <PeriodPicker period={period} onChange={setPeriod} />
-          </>
-        )}
+        <SectionHeader title={t('csvExport.dates')} className="-mb-3" />
+        <PeriodPicker period={period} onChange={setPeriod} />
         <ExportPreviewCard scope={selection.scope} preview={preview} />
       </ScreenScrollView>
     </Screen>

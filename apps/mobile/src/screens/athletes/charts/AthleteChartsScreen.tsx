@@ -1,19 +1,19 @@
 import { IconButton, Screen, Spinner } from '@airmark/ui';
 import Share from 'lucide-react-native/icons/share';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { loadAthleteResults } from '@/application/history/resultQueries';
-import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NavigationBar } from '@/components/NavigationBar';
 import type { LocalDatabase } from '@/data/local/localDatabase';
+import { LONG_SLICE_MS } from '@/data/local/runInSlices';
 import { formatAthleteName } from '@/domain/rosters/athleteName';
 import { useDeferredQuery } from '@/hooks/useDeferredQuery';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
+import { MissingAthleteScreen } from '../MissingAthleteScreen';
 import { AthleteCharts } from './components/AthleteCharts';
 
 export function AthleteChartsScreen({
@@ -27,17 +27,10 @@ export function AthleteChartsScreen({
   );
   const results = useDeferredQuery(
     useCallback((database: LocalDatabase) => loadAthleteResults(database, athleteId), [athleteId]),
+    LONG_SLICE_MS,
   );
 
-  if (athlete === undefined) {
-    return (
-      <MissingRecordScreen
-        icon={UserX}
-        title={t('history.athlete.missingTitle')}
-        message={t('history.athlete.missingMessage')}
-      />
-    );
-  }
+  if (athlete === undefined) return <MissingAthleteScreen />;
   return (
     <Screen
       header={

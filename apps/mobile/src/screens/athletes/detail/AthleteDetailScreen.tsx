@@ -1,18 +1,18 @@
 import { IconButton, ListGroupItem, Screen, ScreenList, Spinner } from '@airmark/ui';
 import Pencil from 'lucide-react-native/icons/pencil';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { loadAthleteOverview } from '@/application/history/athleteOverview';
-import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NavigationBar } from '@/components/NavigationBar';
 import type { LocalDatabase } from '@/data/local/localDatabase';
+import { LONG_SLICE_MS } from '@/data/local/runInSlices';
 import { useDeferredQuery } from '@/hooks/useDeferredQuery';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
+import { MissingAthleteScreen } from '../MissingAthleteScreen';
 import { AthleteResultRow } from './components/AthleteResultRow';
 import { AthleteSummary } from './components/AthleteSummary';
 import { AthleteTitle } from './components/AthleteTitle';
@@ -28,17 +28,9 @@ export function AthleteDetailScreen({
   );
   const overview = useDeferredQuery(
     useCallback((database: LocalDatabase) => loadAthleteOverview(database, athleteId), [athleteId]),
+    LONG_SLICE_MS,
   );
-  if (athlete === undefined) {
-    return (
-      <MissingRecordScreen
-        icon={UserX}
-
-        title={t('history.athlete.missingTitle')}
-        message={t('history.athlete.missingMessage')}
-      />
-    );
-  }
+  if (athlete === undefined) return <MissingAthleteScreen />;
 
   const results = overview?.results ?? [];
   const editAthlete = () =>

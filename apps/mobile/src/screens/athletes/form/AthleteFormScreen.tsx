@@ -1,17 +1,14 @@
-import UserX from 'lucide-react-native/icons/user-x';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { MissingRosterScreen } from '@/components/rosters/MissingRosterScreen';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
+import { MissingAthleteScreen } from '../MissingAthleteScreen';
 import { AthleteForm } from './components/AthleteForm';
 
 export function AthleteFormScreen({ navigation, route }: ScreenProps<'AthleteForm'>): ReactElement {
-  const { t } = useTranslation();
   const { rosterId, athleteId } = route.params;
   const [isDeleted, setIsDeleted] = useState(false);
   const { roster, athlete } = useLocalQuery(
@@ -32,14 +29,6 @@ export function AthleteFormScreen({ navigation, route }: ScreenProps<'AthleteFor
   }, [isDeleted, navigation]);
 
   if (roster === undefined) return <MissingRosterScreen />;
-  if (athleteId !== undefined && athlete === undefined) {
-    return (
-      <MissingRecordScreen
-        icon={UserX}
-        title={t('history.athlete.missingTitle')}
-        message={t('history.athlete.missingMessage')}
-      />
-    );
-  }
+  if (athleteId !== undefined && athlete === undefined) return <MissingAthleteScreen />;
   return <AthleteForm rosterId={rosterId} athlete={athlete} onDeleted={() => setIsDeleted(true)} />;
 }

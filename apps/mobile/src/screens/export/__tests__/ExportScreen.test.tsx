@@ -49,9 +49,19 @@ describe('the preview', () => {
     expect(screen.getByLabelText('Jumps: 4')).toBeOnTheScreen();
   });
 
-  it('counts a chosen session regardless of the period', async () => {
+  it('applies the period to a chosen session', async () => {
     await openAthleteExport();
+    await pressControl('radio', 'Session');
+    await pressButton('Choose a session');
+    await pressButton(/Jan 5/);
+
     await pressControl('radio', '7 days');
+
+    expect(screen.getByText(/no jumps on these dates/)).toBeOnTheScreen();
+  });
+
+  it('names the file after a chosen session', async () => {
+    await openAthleteExport();
     await pressControl('radio', 'Session');
     await pressButton('Choose a session');
 

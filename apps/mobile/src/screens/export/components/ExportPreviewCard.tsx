@@ -15,7 +15,7 @@ import { View } from 'react-native';
 
 import type { ExportScope } from '@/application/export/exportSource';
 
-import type { ExportPreview } from './useExportPreview';
+import type { ExportPreview } from '../useExportPreview';
 
 const TOTAL_NAMES = ['jumpCount', 'athleteCount', 'sessionCount'] as const;
 

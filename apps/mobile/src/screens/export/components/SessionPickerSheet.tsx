@@ -7,7 +7,7 @@ import { loadSessionEntries } from '@/application/history/sessionEntries';
 import type { SessionEntry } from '@/domain/history/sessionEntry';
 import { useDeferredQuery } from '@/hooks/useDeferredQuery';
 
-import { useSessionTitle } from './useSessionTitle';
+import { useSessionTitle } from '../useSessionTitle';
 
 type SessionPickerSheetProps = { onSelect: (sessionId: string) => void; onClose: () => void };
 

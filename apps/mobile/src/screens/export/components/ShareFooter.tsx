@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCsvExport } from './useCsvExport';
-import type { ExportPreview } from './useExportPreview';
+import { useCsvExport } from '../useCsvExport';
+import type { ExportPreview } from '../useExportPreview';
 
 type ShareFooterProps = { preview: ExportPreview };
 

@@ -11,8 +11,8 @@ import { formatAthleteName } from '@/domain/rosters/athleteName';
 
 import { AthletePickerSheet } from './AthletePickerSheet';
 import { SessionPickerSheet } from './SessionPickerSheet';
-import type { SourceSelection } from './useExportSource';
-import { useSessionTitle } from './useSessionTitle';
+import type { SourceSelection } from '../useExportSource';
+import { useSessionTitle } from '../useSessionTitle';
 
 const SCOPE_ICONS = { athlete: User, roster: Users, session: CalendarDays };
 

@@ -10,7 +10,7 @@ import { ChartPanel } from './ChartPanel';
 import { ChartFilterBar } from './ChartFilterBar';
 import { ChartSummary } from './ChartSummary';
 import { EmptyChart } from './EmptyChart';
-import { useChartFilter } from './useChartFilter';
+import { useChartFilter } from '../useChartFilter';
 
 type AthleteChartsProps = { athleteId: string; results: readonly AthleteResult[] };
 

@@ -9,7 +9,7 @@ import type { ChartFilter } from '@/domain/charts/chartSeries';
 import { METRICS } from '@/domain/metrics/metric';
 import type { Protocol } from '@/domain/protocols/protocol';
 
-import type { ChartSelection } from './useChartFilter';
+import type { ChartSelection } from '../useChartFilter';
 
 const AGGREGATES = ['best', 'mean'] as const;
 

@@ -8,7 +8,7 @@ import type { AthleteResult } from '@/domain/history/athleteResult';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useMetricFormat } from '@/hooks/useMetricFormat';
 
-import type { ChartSelection } from './useChartFilter';
+import type { ChartSelection } from '../useChartFilter';
 
 type EmptyChartProps = {
   results: readonly AthleteResult[];

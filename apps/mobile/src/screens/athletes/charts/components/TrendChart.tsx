@@ -9,7 +9,7 @@ import { useMetricFormat } from '@/hooks/useMetricFormat';
 
 import { ChartCanvas, type ChartScales } from './ChartCanvas';
 import { ChartTooltip } from './ChartTooltip';
-import { usePointSelection } from './usePointSelection';
+import { usePointSelection } from '../usePointSelection';
 
 function useTextAlternative({ metric, points, firstPoint, lastPoint }: ChartSeries): string {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import type { ExportSource, SourceRecords } from '@/application/export/exportSource';
 import { loadSessionCsvs } from '@/application/export/loadSessionCsvs';
 import type { LocalDatabase } from '@/data/local/localDatabase';
+import { LONG_SLICE_MS } from '@/data/local/runInSlices';
 import { buildExportFileName } from '@/domain/export/exportFileName';
 import { sumExportTotals, type ExportTotals, type SessionCsv } from '@/domain/export/sessionCsv';
 import { isInRange, type TimeRange } from '@/domain/periods/period';
@@ -33,7 +34,7 @@ function useSessionCsvs(source: ExportSource | undefined): {
     [source],
   );
   return {
-    sessionCsvs: useDeferredQuery(query),
+    sessionCsvs: useDeferredQuery(query, LONG_SLICE_MS),
     fraction: progress.source === source ? progress.fraction : 0,
   };
 }

@@ -3,7 +3,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { findNearestPoint, type ChartPoint, type ChartSeries } from '@/domain/charts/chartSeries';
 
-import type { ChartScales } from './ChartCanvas';
+import type { ChartScales } from './components/ChartCanvas';
 
 const DRAG_DISTANCE = 8;
 const LONG_PRESS_MS = 250;
