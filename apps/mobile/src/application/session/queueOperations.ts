@@ -3,7 +3,7 @@ import type { Athlete } from '@/domain/records/records';
 import type { CurrentSet } from '@/stores/liveSessionStore';
 
 import type { SessionContext } from './SessionContext';
-import { startNextSet } from './setLifecycle';
+import { getSetOwnerId, startNextSet } from './setLifecycle';
 
 /** The session's athletes in queue order, without deleted ones. */
 export function listQueue(database: LocalDatabase, sessionId: string): Athlete[] {
@@ -32,8 +32,7 @@ export function findNextAthlete(
   database: LocalDatabase,
   currentSet: CurrentSet,
 ): Athlete | undefined {
-  const storedSet = database.sets.get(currentSet.id);
-  const isSetMoved = storedSet !== undefined && storedSet.athleteId !== currentSet.athleteId;
+  const isSetMoved = getSetOwnerId(database, currentSet) !== currentSet.athleteId;
   return isSetMoved
     ? database.athletes.get(currentSet.athleteId)
     : findAdjacentAthlete(database, currentSet, 1);

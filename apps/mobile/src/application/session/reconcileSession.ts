@@ -4,7 +4,7 @@ import { attemptWrite } from './attemptWrite';
 import { resetSessionState } from './endSession';
 import { findAdjacentAthlete } from './queueOperations';
 import type { SessionContext } from './SessionContext';
-import { buildNextSet, completeSet, openSet, savePosition } from './setLifecycle';
+import { buildNextSet, completeSet, getSetOwnerId, openSet, savePosition } from './setLifecycle';
 
 function skipDeletedAthlete(context: SessionContext, currentSet: CurrentSet): void {
   const { database, services, store } = context;
@@ -35,12 +35,11 @@ export function reconcileSession(context: SessionContext): void {
   if (!currentSet) return;
 
   const session = database.sessions.get(currentSet.sessionId);
-  const storedSet = database.sets.get(currentSet.id);
   if (!session || session.state === 'ended') {
     resetSessionState(context);
   } else if (!database.athletes.get(currentSet.athleteId)) {
     skipDeletedAthlete(context, currentSet);
-  } else if (!isSetComplete && storedSet && storedSet.athleteId !== currentSet.athleteId) {
+  } else if (!isSetComplete && getSetOwnerId(database, currentSet) !== currentSet.athleteId) {
     attemptWrite(context, () => completeSet(context, currentSet.id));
   }
 }

@@ -1,6 +1,6 @@
 import { getProtocol } from '@/application/protocols/protocolQueries';
 import type { LocalDatabase } from '@/data/local/localDatabase';
-import { applyMatEvent } from '@/domain/capture/jumpDetector';
+import { applyMatEvent, reassignJumper } from '@/domain/capture/jumpDetector';
 import { INITIAL_SET_PROGRESS, type CurrentSet } from '@/stores/liveSessionStore';
 
 import { openSavedPosition } from './savedPosition';
@@ -11,6 +11,11 @@ type SetChanges = Partial<Pick<CurrentSet, 'athleteId' | 'protocol'>>;
 
 export function countJumps(database: LocalDatabase, setId: string): number {
   return database.jumps.listBy('setId', setId).length;
+}
+
+/** It differs from the set's `athleteId` after the stored set was moved to another athlete. */
+export function getSetOwnerId(database: LocalDatabase, { id, athleteId }: CurrentSet): string {
+  return database.sets.get(id)?.athleteId ?? athleteId;
 }
 
 function isSetFull(database: LocalDatabase, { id, protocol }: CurrentSet): boolean {
@@ -74,12 +79,15 @@ export function closeSet(context: SessionContext, currentSet: CurrentSet): void 
   else database.sets.delete(currentSet.id);
 }
 
-/** Closes the current set and starts an empty one, with the same athlete and protocol by default. */
+/** Closes the current set and starts an empty one, with the same owner and protocol by default. */
 export function startNextSet(context: SessionContext, changes: SetChanges = {}): void {
-  const { currentSet } = context.store.getState();
+  const { database, store } = context;
+  const { currentSet, detector } = store.getState();
   if (!currentSet) return;
-  const nextSet = buildNextSet(context, { ...currentSet, ...changes });
+  const ownerId = getSetOwnerId(database, currentSet);
+  const nextSet = buildNextSet(context, { ...currentSet, athleteId: ownerId, ...changes });
   closeSet(context, currentSet);
-  savePosition(context.database, nextSet);
+  savePosition(database, nextSet);
+  store.setState({ detector: reassignJumper(detector, ownerId) });
   openSet(context, nextSet);
 }

@@ -37,11 +37,11 @@ export function redoSet(context: SessionContext): CurrentSet | undefined {
 /** Makes `discardedSet` count again, and returns to its summary unless the coach has moved on. */
 export function undoRedoSet(context: SessionContext, discardedSet: CurrentSet): void {
   const { database, store } = context;
-  database.sets.update(discardedSet.id, { state: 'complete' });
+  const { athleteId } = database.sets.update(discardedSet.id, { state: 'complete' });
 
   const { currentSet, lastJumpIndex } = store.getState();
   const isReplacementUnused =
-    currentSet?.athleteId === discardedSet.athleteId &&
+    currentSet?.athleteId === athleteId &&
     currentSet.protocol.id === discardedSet.protocol.id &&
     currentSet.sessionId === discardedSet.sessionId &&
     lastJumpIndex === 0;

@@ -47,6 +47,12 @@ export function isOutOfOrder({ lastEvent }: DetectorState, event: MatEvent): boo
   return lastEvent !== null && (event.type === lastEvent.type || event.t < lastEvent.t);
 }
 
+/** Records that the current set's jumps were made by `athleteId`, who may still be on the mat. */
+export function reassignJumper(state: DetectorState, athleteId: string): DetectorState {
+  const isJumperOnMat = state.jumperOnMat?.athleteId === state.athleteId;
+  return isJumperOnMat ? { ...state, jumperOnMat: { athleteId } } : state;
+}
+
 function applyDiscontinuity(state: DetectorState): DetectorState {
   return { ...state, lastEvent: null, contactStartMs: null, isFirstJump: true };
 }

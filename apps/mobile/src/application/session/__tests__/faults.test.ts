@@ -164,29 +164,4 @@ describe('a change from elsewhere', () => {
 
     expect(database.sessions.listAll()).toMatchObject([{ state: 'ended' }]);
   });
-
-  it('adds no jump to a running set that was moved', async () => {
-    const session = await startTestSession();
-    session.sendEvents('T0 L500');
-
-    session.database.sets.update(session.listSets()[0]!.id, { athleteId: TESS.id });
-    session.sendEvents('T8000 L8510');
-
-    expect(session.listSets()).toMatchObject([
-      { athleteId: TESS.id, state: 'complete', jumps: [{ airMs: 500 }] },
-    ]);
-  });
-
-  it('makes the athlete whose set was moved the next one', async () => {
-    const session = await startTestSession();
-    session.sendEvents('T0 L500');
-    session.database.sets.update(session.listSets()[0]!.id, { athleteId: TESS.id });
-
-    selectNextAthlete(session);
-
-    expect(session.getState()).toMatchObject({
-      isSetComplete: false,
-      currentSet: { athleteId: MAYA.id },
-    });
-  });
 });

@@ -18,7 +18,6 @@ export function SetMenuSheet({ view, openOverlay, onClose }: SetMenuSheetProps):
   const { t } = useTranslation();
   const { liveSession } = useAccount();
   const saveOnce = useSaveOnce();
-  const athleteId = view.athlete?.id ?? view.currentSet.athleteId;
   const moveAction: SheetAction = {
     label: t('live.summary.moveSet'),
     icon: ArrowRightLeft,
@@ -33,7 +32,7 @@ export function SetMenuSheet({ view, openOverlay, onClose }: SetMenuSheetProps):
           label: t('live.summary.anotherSet'),
           description: t('live.summary.anotherSetHint'),
           icon: Repeat,
-          onPress: () => saveOnce(() => startNextSet(liveSession, { athleteId })),
+          onPress: () => saveOnce(() => startNextSet(liveSession)),
         },
         ...(view.recordedSet ? [moveAction] : []),
         {
