@@ -5,8 +5,14 @@ import targetMet from '@/platform/sound/files/target_met.wav';
 import targetMissed from '@/platform/sound/files/target_missed.wav';
 import type { SoundName } from '@/platform/sound/SoundPlayer';
 
-const SOUND_ASSETS = { targetMet, targetMissed };
+// Loaded once, like the players on a phone.
+const PLAYERS = {
+  targetMet: new Audio(Asset.fromModule(targetMet).uri),
+  targetMissed: new Audio(Asset.fromModule(targetMissed).uri),
+};
 
 export function playAudioAsset(name: SoundName): void {
-  ignoreRejection(new Audio(Asset.fromModule(SOUND_ASSETS[name]).uri).play());
+  const player = PLAYERS[name];
+  player.currentTime = 0;
+  ignoreRejection(player.play());
 }

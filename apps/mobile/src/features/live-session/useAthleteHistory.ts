@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { loadEarlierResults, type ResultKey } from '@/application/history/resultQueries';
 import { createDeferredQuery } from '@/data/local/deferredQuery';
 import type { AthleteResult } from '@/domain/history/athleteResult';
+import { runAfterPaint } from '@/hooks/runAfterPaint';
 import { useAccount } from '@/hooks/useAccount';
 
 /**
@@ -16,14 +17,14 @@ export function useAthleteHistory(resultKey: ResultKey): AthleteResult[] | undef
   useEffect(() => {
     const query = createDeferredQuery(database, () => loadEarlierResults(database, resultKey));
     let unsubscribe: (() => void) | undefined;
-    const frameId = requestAnimationFrame(() => {
+    const cancelStart = runAfterPaint(() => {
       unsubscribe = query.subscribe(() => {
         unsubscribe?.();
         setHistory({ resultKey, results: query.getResult() });
       });
     });
     return () => {
-      cancelAnimationFrame(frameId);
+      cancelStart();
       unsubscribe?.();
     };
   }, [database, resultKey]);

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { getAthleteResult } from '@/application/history/resultQueries';
+import { getSetOwnerId } from '@/application/session/setLifecycle';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import type { AthleteResult } from '@/domain/history/athleteResult';
 import { findPersonalBest, type PersonalBest } from '@/domain/history/personalBest';
@@ -33,8 +34,8 @@ export type SetView = {
   personalBest: PersonalBest | null;
 };
 
-function getSetOwner(database: LocalDatabase, { id, athleteId }: CurrentSet): Athlete | undefined {
-  return database.athletes.get(database.sets.get(id)?.athleteId ?? athleteId);
+function getSetOwner(database: LocalDatabase, currentSet: CurrentSet): Athlete | undefined {
+  return database.athletes.get(getSetOwnerId(database, currentSet));
 }
 
 export function useSetView(currentSet: CurrentSet): SetView {
@@ -53,22 +54,25 @@ export function useSetView(currentSet: CurrentSet): SetView {
     useCallback((database: LocalDatabase) => getAthleteResult(database, resultKey), [resultKey]),
   );
   const earlierResults = useAthleteHistory(resultKey);
-  const targets = resolveTargets(useSessionTargets(sessionId), athleteId);
+  const sessionTargets = useSessionTargets(sessionId);
 
-  const recordedSet = result?.sets.find(({ id }) => id === currentSet.id);
-  const jumps = recordedSet?.jumps ?? [];
-  const sessionBest =
-    result && earlierResults ? findPersonalBest(result, earlierResults, units) : null;
-  const personalBest = jumps.some(({ id }) => id === sessionBest?.jumpId) ? sessionBest : null;
-  return {
-    currentSet,
-    protocol,
-    athlete,
-    recordedSet,
-    jumps,
-    targets,
-    result,
-    earlierResults,
-    personalBest,
-  };
+  return useMemo(() => {
+    const targets = resolveTargets(sessionTargets, athleteId);
+    const recordedSet = result?.sets.find(({ id }) => id === currentSet.id);
+    const jumps = recordedSet?.jumps ?? [];
+    const sessionBest =
+      result && earlierResults ? findPersonalBest(result, earlierResults, units) : null;
+    const personalBest = jumps.some(({ id }) => id === sessionBest?.jumpId) ? sessionBest : null;
+    return {
+      currentSet,
+      protocol,
+      athlete,
+      recordedSet,
+      jumps,
+      targets,
+      result,
+      earlierResults,
+      personalBest,
+    };
+  }, [currentSet, protocol, athlete, athleteId, sessionTargets, result, earlierResults, units]);
 }

@@ -1,4 +1,5 @@
 import { useAnnouncement } from '@airmark/ui';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isJumpExcluded } from '@/domain/metrics/countedJumps';
@@ -12,7 +13,10 @@ import { useJumpText } from './useJumpText';
 type JumpAnnouncementProps = { view: SetView; jump: Jump };
 
 /** Reads `jump` to screen reader users whenever it changes. */
-export function JumpAnnouncement({ view, jump }: JumpAnnouncementProps): null {
+export const JumpAnnouncement = memo(function JumpAnnouncement({
+  view,
+  jump,
+}: JumpAnnouncementProps): null {
   const { t } = useTranslation();
   const { units } = useMetricFormat();
   const { description } = useJumpText(jump, view.protocol, {
@@ -22,4 +26,4 @@ export function JumpAnnouncement({ view, jump }: JumpAnnouncementProps): null {
   });
   useAnnouncement(t('live.jumpLabel', { index: jump.index, details: description }));
   return null;
-}
+});

@@ -1,6 +1,7 @@
 import { ListGroup, SectionHeader } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { isJumpExcluded } from '@/domain/metrics/countedJumps';
 import { getTargetStatus } from '@/domain/targets/targets';
@@ -12,14 +13,13 @@ import { JumpRow } from './JumpRow';
 import { PendingFlightRow } from './PendingFlightRow';
 import { useDeleteJump } from './useDeleteJump';
 
-type JumpListProps = { view: SetView; title: string | undefined };
+type JumpListProps = { view: SetView; isSetComplete: boolean; title: string | undefined };
 
 /** A running set lists its newest jump first, and a complete set its oldest. */
-export function JumpList({ view, title }: JumpListProps): ReactElement | null {
+export function JumpList({ view, isSetComplete, title }: JumpListProps): ReactElement | null {
   const { units } = useMetricFormat();
   const deleteJump = useDeleteJump();
-  const pendingFlights = useLiveSessionState(state => state.pendingFlights);
-  const isSetComplete = useLiveSessionState(state => state.isSetComplete);
+  const pendingFlights = useLiveSessionState(useShallow(state => state.pendingFlights));
   const { jumps, protocol, targets, personalBest } = view;
 
   const rows = [

@@ -8,6 +8,7 @@ import { useProtocolText } from '@/components/protocols/useProtocolText';
 import type { Protocol } from '@/domain/protocols/protocol';
 import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 
+import { HideableView } from '../HideableView';
 import { useLiveLayout } from '../useLiveLayout';
 
 const ILLUSTRATION_CLASS_NAMES = {
@@ -29,13 +30,13 @@ function MatContactStatus(): ReactElement | null {
   );
 }
 
-type ReadyPanelProps = { protocol: Protocol };
+type InstructionProps = { protocol: Protocol };
 
-export const ReadyPanel = memo(function ReadyPanel({ protocol }: ReadyPanelProps): ReactElement {
+const Instruction = memo(function Instruction({ protocol }: InstructionProps): ReactElement {
   const { scale } = useLiveLayout();
   const { getReadyTitle, getInstruction } = useProtocolText();
   return (
-    <View className="grow items-center justify-center gap-1.5">
+    <>
       <ProtocolIllustration protocol={protocol} className={ILLUSTRATION_CLASS_NAMES[scale]} />
       <Text
         role="heading"
@@ -51,9 +52,27 @@ export const ReadyPanel = memo(function ReadyPanel({ protocol }: ReadyPanelProps
       >
         {getInstruction(protocol)}
       </Text>
+    </>
+  );
+});
+
+type ReadyPanelProps = {
+  protocol: Protocol;
+  /** The hidden panel stays mounted, so that the next set need not render the illustration. */
+  isVisible: boolean;
+};
+
+export const ReadyPanel = memo(function ReadyPanel({
+  protocol,
+  isVisible,
+}: ReadyPanelProps): ReactElement {
+  const { scale } = useLiveLayout();
+  return (
+    <HideableView isVisible={isVisible} className="grow items-center justify-center gap-1.5">
+      <Instruction protocol={protocol} />
       <View className={scale === 'compact' ? undefined : 'mt-2 min-h-8'}>
-        <MatContactStatus />
+        {isVisible && <MatContactStatus />}
       </View>
-    </View>
+    </HideableView>
   );
 });

@@ -1,4 +1,5 @@
 import { buildSquad } from '@dev/builders/buildSquad';
+import { parseMatEvents } from '@dev/builders/parseMatEvents';
 import { toChanges } from '@dev/builders/seedRecords';
 import { spyOnBackButton } from '@dev/testing/backButton';
 import {
@@ -9,7 +10,7 @@ import {
   typeText,
 } from '@dev/testing/interactions';
 import { TEST_ACCOUNT } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { deleteJump, listJumpRows, renderLiveSession, switchProtocol } from './sessionSteps';
@@ -22,6 +23,15 @@ describe('a landing', () => {
     await sendEvents('T0 L500');
 
     expect(screen.getByTestId('live-value')).toHaveTextContent('30.7 cm');
+  });
+
+  it('shows its number a frame before its row', async () => {
+    const { services } = await renderLiveSession();
+
+    act(() => services.mat.emitEvents(parseMatEvents('T0 L500')));
+
+    expect(screen.getByTestId('live-value')).toHaveTextContent('30.7 cm');
+    expect(listJumpRows()).toHaveLength(0);
   });
 
   it('is announced to screen readers', async () => {

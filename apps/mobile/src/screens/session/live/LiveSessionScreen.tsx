@@ -13,10 +13,11 @@ import type { ScreenProps } from '@/screens/ScreenProps';
 import { ClosedSession } from './components/ClosedSession';
 import { LiveSet } from './components/LiveSet';
 
-export function LiveSessionScreen({ navigation }: ScreenProps<'LiveSession'>): ReactElement {
+type SessionContentProps = Pick<ScreenProps<'LiveSession'>, 'navigation'>;
+
+function SessionContent({ navigation }: SessionContentProps): ReactElement | null {
   const { database, liveSession } = useAccount();
   const saveOnce = useSaveOnce();
-  const isFocused = useIsFocused();
   const currentSet = useLiveSessionState(state => state.currentSet);
   const [isEndedHere, setIsEndedHere] = useState(false);
 
@@ -27,14 +28,21 @@ export function LiveSessionScreen({ navigation }: ScreenProps<'LiveSession'>): R
     else navigation.popTo('Home');
   }
 
+  if (currentSet) {
+    return (
+      <LiveSet currentSet={currentSet} onEndSession={() => endAndLeave(currentSet.sessionId)} />
+    );
+  }
+  return isEndedHere ? null : <ClosedSession onDone={() => navigation.popTo('Home')} />;
+}
+
+export function LiveSessionScreen({ navigation }: ScreenProps<'LiveSession'>): ReactElement {
+  const isFocused = useIsFocused();
   return (
     <ThemeScope theme="dark">
       {isFocused && <StatusBar style="light" />}
       <View className="flex-1 bg-background">
-        {currentSet && (
-          <LiveSet currentSet={currentSet} onEndSession={() => endAndLeave(currentSet.sessionId)} />
-        )}
-        {!currentSet && !isEndedHere && <ClosedSession onDone={() => navigation.popTo('Home')} />}
+        <SessionContent navigation={navigation} />
       </View>
     </ThemeScope>
   );

@@ -1,20 +1,14 @@
-import type { Jump } from '@/domain/records/records';
 import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 import { useMatState } from '@/hooks/useMatState';
 
-export type SetPhase =
-  | { name: 'summary' }
-  | { name: 'matLost' }
-  | { name: 'paused' }
-  | { name: 'ready' }
-  | { name: 'result'; jump: Jump };
+export type SetPhase = 'summary' | 'matLost' | 'paused' | 'ready' | 'result';
 
-export function useSetPhase(lastJump: Jump | undefined): SetPhase {
+export function useSetPhase(hasJump: boolean): SetPhase {
   const isSetComplete = useLiveSessionState(state => state.isSetComplete);
   const isPaused = useLiveSessionState(state => state.isPaused);
   const isMatConnected = useMatState(state => state.status === 'connected');
-  if (isSetComplete) return { name: 'summary' };
-  if (!isMatConnected) return { name: 'matLost' };
-  if (isPaused) return { name: 'paused' };
-  return lastJump ? { name: 'result', jump: lastJump } : { name: 'ready' };
+  if (isSetComplete) return 'summary';
+  if (!isMatConnected) return 'matLost';
+  if (isPaused) return 'paused';
+  return hasJump ? 'result' : 'ready';
 }

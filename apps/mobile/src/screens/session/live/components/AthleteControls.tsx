@@ -1,4 +1,4 @@
-import { Button, IconButton, showToast } from '@airmark/ui';
+import { Button, showToast } from '@airmark/ui';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -67,9 +67,9 @@ export const AthleteControls = memo(function AthleteControls({
           onPress={() => save(redoWithUndo)}
         />
       ) : (
-        <IconButton
+        <Button
           variant="secondary"
-          size="large"
+          isIconOnly
           icon={ChevronLeft}
           label={t('live.controls.previous')}
           onPress={() => changeAthlete(selectPreviousAthlete)}

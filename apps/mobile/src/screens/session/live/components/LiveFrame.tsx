@@ -1,5 +1,5 @@
 import { ToastOutlet } from '@airmark/ui';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,12 +9,23 @@ import { ScrollPane } from './ScrollPane';
 
 const VERTICAL_PADDING = { compact: 8, regular: 8, large: 20 };
 
+/** The negative margin cancels the outlet's own screen margin. */
+const PaneToasts = memo(function PaneToasts(): ReactElement {
+  return (
+    <View className="-mx-5">
+      <ToastOutlet />
+    </View>
+  );
+});
+
 type LiveFrameProps = {
   topBar: ReactNode;
   /** The athlete and the live number. It never scrolls, and no toast covers it. */
   header: ReactNode;
   panel: ReactNode;
   lists: ReactNode;
+  /** Lists below an incomplete panel are hidden, because they are about to move. */
+  isPanelComplete: boolean;
   controls: ReactNode;
   scrollResetKey: string;
 };
@@ -25,6 +36,7 @@ export function LiveFrame({
   header,
   panel,
   lists,
+  isPanelComplete,
   controls,
   scrollResetKey,
 }: LiveFrameProps): ReactElement {
@@ -51,12 +63,14 @@ export function LiveFrame({
         <View className="flex-1 overflow-hidden">
           <ScrollPane resetKey={scrollResetKey}>
             {!isSplit && panel}
-            {lists}
+            <View
+              collapsable={false}
+              className={`gap-3 ${isPanelComplete || isSplit ? '' : 'opacity-0'}`}
+            >
+              {lists}
+            </View>
           </ScrollPane>
-          {/* The negative margin cancels the outlet's own screen margin. */}
-          <View className="-mx-5">
-            <ToastOutlet />
-          </View>
+          <PaneToasts />
         </View>
         {controls}
       </View>

@@ -1,12 +1,15 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { HideableView } from '@/features/live-session/HideableView';
 import { JumpAnnouncement } from '@/features/live-session/jumps/JumpAnnouncement';
+import { ReadyPanel } from '@/features/live-session/stage/ReadyPanel';
 import { ResultHeadline } from '@/features/live-session/stage/ResultHeadline';
 import { useCaptureNotices } from '@/features/live-session/useCaptureNotices';
 import { useSetView } from '@/features/live-session/useSetView';
 import type { CurrentSet } from '@/stores/liveSessionStore';
 
 import type { Overlay } from '../Overlay';
+import { useDeferredSetState } from '../useDeferredSetState';
 import { useLiveFocus } from '../useLiveFocus';
 import { useSetPhase } from '../useSetPhase';
 import { AthleteControls } from './AthleteControls';
@@ -24,28 +27,48 @@ export function LiveSet({ currentSet, onEndSession }: LiveSetProps): ReactElemen
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = useCallback(() => setOverlay(null), []);
   const view = useSetView(currentSet);
-  const lastJump = view.jumps.at(-1);
-  const phase = useSetPhase(lastJump);
-  const isSetComplete = phase.name === 'summary';
+  const phase = useSetPhase(view.jumps.length > 0);
+  const headlineJump = phase === 'result' ? view.jumps.at(-1) : undefined;
+  const deferred = useDeferredSetState(view, phase);
+  const announcedJump = deferred.view.jumps.at(-1);
+  const isSetComplete = deferred.phase === 'summary';
+  // A landing that changes the phase removes the old panel at once, so that nothing shifts.
+  const isPanelComplete = deferred.phase === phase;
   useLiveFocus(setOverlay);
   useCaptureNotices();
 
   return (
     <>
       <LiveFrame
-        scrollResetKey={phase.name === 'result' ? phase.jump.id : `${currentSet.id}/${phase.name}`}
+        scrollResetKey={headlineJump?.id ?? `${currentSet.id}/${phase}`}
+        isPanelComplete={isPanelComplete}
         topBar={<SessionTopBar protocolName={view.protocol.name} openOverlay={setOverlay} />}
         header={
           <>
-            <SetHeader view={view} isSetComplete={isSetComplete} openOverlay={setOverlay} />
-            {phase.name === 'result' && <ResultHeadline view={view} jump={phase.jump} />}
+            <SetHeader
+              view={deferred.view}
+              isSetComplete={isSetComplete}
+              openOverlay={setOverlay}
+            />
+            {headlineJump && <ResultHeadline view={view} jump={headlineJump} />}
           </>
         }
-        panel={<PhasePanel view={view} phase={phase} />}
-        lists={<SetLists view={view} phase={phase} openOverlay={setOverlay} />}
+        panel={
+          <>
+            <ReadyPanel protocol={view.protocol} isVisible={phase === 'ready'} />
+            <PhasePanel
+              view={isPanelComplete ? deferred.view : view}
+              phase={phase}
+              showsDetails={isPanelComplete}
+            />
+          </>
+        }
+        lists={<SetLists {...deferred} openOverlay={setOverlay} />}
         controls={
           <>
-            {!isSetComplete && <CaptureControls openOverlay={setOverlay} />}
+            <HideableView isVisible={!isSetComplete}>
+              <CaptureControls openOverlay={setOverlay} />
+            </HideableView>
             <AthleteControls
               currentSet={currentSet}
               ownerId={view.athlete?.id}
@@ -54,7 +77,7 @@ export function LiveSet({ currentSet, onEndSession }: LiveSetProps): ReactElemen
           </>
         }
       />
-      {lastJump && <JumpAnnouncement view={view} jump={lastJump} />}
+      {announcedJump && <JumpAnnouncement view={deferred.view} jump={announcedJump} />}
       {overlay && (
         <LiveOverlay
           overlay={overlay}

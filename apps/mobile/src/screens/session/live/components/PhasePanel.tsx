@@ -1,11 +1,10 @@
 import { StatusView } from '@airmark/ui';
 import Pause from 'lucide-react-native/icons/pause';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getHeadlineMetric } from '@/features/live-session/jumps/useJumpText';
 import { MatLostPanel } from '@/features/live-session/stage/MatLostPanel';
-import { ReadyPanel } from '@/features/live-session/stage/ReadyPanel';
 import { ReferenceCard } from '@/features/live-session/stage/ReferenceCard';
 import { ResultCard } from '@/features/live-session/stage/ResultCard';
 import { BaselineRow } from '@/features/live-session/summary/BaselineRow';
@@ -17,39 +16,40 @@ import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 
 import type { SetPhase } from '../useSetPhase';
 
-type PhasePanelProps = { view: SetView; phase: SetPhase };
+type PhasePanelProps = { view: SetView; phase: SetPhase; showsDetails: boolean };
 
-export function PhasePanel({ view, phase }: PhasePanelProps): ReactElement {
+export const PhasePanel = memo(function PhasePanel({
+  view,
+  phase,
+  showsDetails,
+}: PhasePanelProps): ReactElement | null {
   const { t } = useTranslation();
   const { scale, isSplit } = useLiveLayout();
   const hasPendingFlight = useLiveSessionState(state => state.pendingFlights.length > 0);
   // On a short phone the card would push the flight that needs a decision off the screen.
   const showsCard = !(hasPendingFlight && scale === 'compact' && !isSplit);
+  const lastJump = view.jumps.at(-1);
 
-  switch (phase.name) {
+  switch (phase) {
     case 'ready':
-      return (
-        <>
-          <ReadyPanel protocol={view.protocol} />
-          {showsCard && <ReferenceCard view={view} />}
-        </>
-      );
+      return showsCard ? <ReferenceCard view={view} /> : null;
     case 'result':
+      if (!lastJump || !showsDetails) return null;
       return (
         <>
           <TargetBars
             targets={view.targets}
-            jump={phase.jump}
-            headlineMetric={getHeadlineMetric(phase.jump, view.protocol)}
+            jump={lastJump}
+            headlineMetric={getHeadlineMetric(lastJump, view.protocol)}
           />
-          {showsCard && <ResultCard view={view} jump={phase.jump} />}
+          {showsCard && <ResultCard view={view} jump={lastJump} />}
         </>
       );
     case 'summary':
       return (
         <>
-          <SummaryCard view={view} />
-          <BaselineRow view={view} />
+          <SummaryCard view={view} showsDetails={showsDetails} />
+          {showsDetails && <BaselineRow view={view} />}
         </>
       );
     case 'paused':
@@ -64,4 +64,4 @@ export function PhasePanel({ view, phase }: PhasePanelProps): ReactElement {
     case 'matLost':
       return <MatLostPanel jumpCount={view.jumps.length} />;
   }
-}
+});

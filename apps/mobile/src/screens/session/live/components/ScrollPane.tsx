@@ -8,12 +8,17 @@ type ScrollPaneProps = PropsWithChildren<{
 
 export function ScrollPane({ resetKey, children }: ScrollPaneProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const isScrolledRef = useRef(false);
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [resetKey]);
   return (
     <ScrollView
       ref={scrollViewRef}
+      onScroll={event => {
+        isScrolledRef.current = event.nativeEvent.contentOffset.y !== 0;
+      }}
+      scrollEventThrottle={16}
       tabIndex={0}
       showsVerticalScrollIndicator={false}
       alwaysBounceVertical={false}

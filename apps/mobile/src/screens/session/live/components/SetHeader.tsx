@@ -1,7 +1,7 @@
 import { IconButton, Text, useAnnouncement } from '@airmark/ui';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,7 +22,11 @@ const TYPOGRAPHY = {
 
 type SetHeaderProps = { view: SetView; isSetComplete: boolean; openOverlay: OpenOverlay };
 
-export function SetHeader({ view, isSetComplete, openOverlay }: SetHeaderProps): ReactElement {
+export const SetHeader = memo(function SetHeader({
+  view,
+  isSetComplete,
+  openOverlay,
+}: SetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { scale } = useLiveLayout();
   const { athlete, currentSet, protocol, jumps } = view;
@@ -75,4 +79,4 @@ export function SetHeader({ view, isSetComplete, openOverlay }: SetHeaderProps):
       )}
     </View>
   );
-}
+});
