@@ -11,6 +11,9 @@ const WRITE_DEBOUNCE_MS = 2000;
 /** Bounds the wait during a long set, whose jumps come faster than the debounce. */
 const WRITE_MAX_WAIT_MS = 15_000;
 
+/** After a local write, such as a jump, sync leaves the thread to the render that shows it. */
+const WRITE_PAUSE_MS = 60;
+
 export type SyncController = {
   getStatus: () => SyncStatus;
   subscribe: (onStatusChange: () => void) => Unsubscribe;
@@ -33,10 +36,12 @@ export function startSync({
 }: StartSyncOptions): SyncController {
   const { syncStore } = dependencies.database;
   let isOnline = true;
+  let pausedUntilMs = 0;
 
   const syncQuery = createSyncQuery({
     ...dependencies,
     isOnline: () => isOnline,
+    isPaused: () => performance.now() < pausedUntilMs,
     onChange: publishStatus,
   });
   const statusStore = createStore(syncQuery.computeStatus);
@@ -51,6 +56,7 @@ export function startSync({
   }
 
   const unsubscribeFromWrites = syncStore.subscribeToLocalWrites(() => {
+    pausedUntilMs = performance.now() + WRITE_PAUSE_MS;
     publishStatus();
     scheduleSync();
   });

@@ -21,7 +21,11 @@ export type SyncDependencies = {
   clock: Clock;
 };
 
-type SyncQueryOptions = SyncDependencies & { isOnline: () => boolean; onChange: () => void };
+type SyncQueryOptions = SyncDependencies & {
+  isOnline: () => boolean;
+  isPaused: () => boolean;
+  onChange: () => void;
+};
 
 type SyncQuery = {
   computeStatus: () => SyncStatus;
@@ -35,7 +39,7 @@ type SyncQuery = {
 
 /** Wraps `runSync` in a query, which runs one sync at a time and retries it with backoff. */
 export function createSyncQuery(options: SyncQueryOptions): SyncQuery {
-  const { database, postSync, queryClient, clock, isOnline, onChange } = options;
+  const { database, postSync, queryClient, clock, isOnline, isPaused, onChange } = options;
   const { syncStore } = database;
   const queryKey = ['sync', database.accountId];
   const storedSyncTime = createDeviceValue(database.deviceStore, 'lastSyncedAtMs', z.number());
@@ -51,7 +55,14 @@ export function createSyncQuery(options: SyncQueryOptions): SyncQuery {
       observer.getCurrentResult().failureCount > 0 ? RETRY_PUSH_PAGE_SIZE : undefined;
     setProgress({ pushedCount: 0, pulledCount: 0 });
     try {
-      await runSync({ syncStore, postSync, pushPageSize, signal, onProgress: setProgress });
+      await runSync({
+        syncStore,
+        postSync,
+        pushPageSize,
+        signal,
+        isPaused,
+        onProgress: setProgress,
+      });
       const syncedAtMs = clock.now();
       storedSyncTime.set(syncedAtMs);
       return syncedAtMs;

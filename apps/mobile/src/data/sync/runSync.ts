@@ -21,6 +21,8 @@ type SyncOptions = {
   pushPageSize?: number;
   /** Once it is aborted, nothing more is sent or written. */
   signal?: AbortSignal;
+  /** A response is not stored while it returns true. */
+  isPaused?: () => boolean;
   /** Receives the totals of this run after each page. */
   onProgress?: (progress: SyncProgress) => void;
 };
@@ -30,6 +32,7 @@ async function syncPage({
   postSync,
   pushPageSize = MAX_PUSH_PAGE_SIZE,
   signal,
+  isPaused,
 }: SyncOptions): Promise<SyncResponse> {
   const changes = await runInSlices(collectPushPage(syncStore.scanPendingChanges(), pushPageSize), {
     signal,
@@ -43,7 +46,7 @@ async function syncPage({
       status: 200,
     });
   }
-  await runInSlices(syncStore.applyResponse(response), { signal });
+  await runInSlices(syncStore.applyResponse(response), { signal, isPaused });
   return response;
 }
 

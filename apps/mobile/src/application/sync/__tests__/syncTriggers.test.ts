@@ -200,3 +200,16 @@ describe('after stop', () => {
     expect(postSync).not.toHaveBeenCalled();
   });
 });
+
+it('stores a response no sooner than 60 ms after a local write', async () => {
+  const { phone, launchSync, delayResponses } = createTestSync();
+  delayResponses(10);
+  await launchSync();
+
+  phone.database.rosters.create(buildRoster());
+  await jest.advanceTimersByTimeAsync(59);
+  expect(phone.database.syncStore.getCursor()).toBeNull();
+  await jest.advanceTimersByTimeAsync(2);
+
+  expect(phone.database.syncStore.getCursor()).not.toBeNull();
+});
