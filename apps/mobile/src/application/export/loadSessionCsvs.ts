@@ -40,7 +40,8 @@ function* readExportedSets(
   for (const set of sortOldestFirst(sets)) {
     const athlete = database.athletes.get(set.athleteId);
     if (roster === undefined || athlete === undefined) continue;
-    yield { set: readRecordedSet(database, set), athlete, rosterName: roster.name, sessionDate };
+    const recordedSet = readRecordedSet(database, set, { bypassesCache: true });
+    yield { set: recordedSet, athlete, rosterName: roster.name, sessionDate };
   }
 }
 

@@ -1,10 +1,15 @@
+import type { ReadOptions } from '@/data/local/countedStore';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { sortOldestFirst } from '@/domain/history/chronology';
 import { listVisibleJumps, type RecordedSet } from '@/domain/metrics/countedJumps';
 import type { JumpSet } from '@/domain/records/records';
 
-export function readRecordedSet(database: LocalDatabase, set: JumpSet): RecordedSet {
-  const jumps = database.jumps.listBy('setId', set.id);
+export function readRecordedSet(
+  database: LocalDatabase,
+  set: JumpSet,
+  options?: ReadOptions,
+): RecordedSet {
+  const jumps = database.jumps.listBy('setId', set.id, options);
   return { ...set, jumps: jumps.sort((left, right) => left.index - right.index) };
 }
 

@@ -5,6 +5,9 @@ import { parseJson } from './parseJson';
 
 const CACHE_GENERATION_SIZE = 20_000;
 
+/** A single pass over a long history bypasses the cache, where it would only evict useful values. */
+export type ReadOptions = { bypassesCache: boolean };
+
 /** An undefined `value` removes the key. */
 type StoreEntry = { key: string; value: unknown };
 
@@ -15,7 +18,7 @@ type Update<T> = { entry: T; text: string | undefined; storedText: string | unde
  * recovery from a checksum error are detected when the file is opened.
  */
 export type CountedStore = {
-  get: (key: string) => unknown;
+  get: (key: string, options?: ReadOptions) => unknown;
   listKeys: () => string[];
   /** Writes in order, and skips entries that change nothing. The keys must be distinct. */
   write: <T extends StoreEntry>(entries: readonly T[], onWritten?: (entry: T) => void) => void;
@@ -49,7 +52,12 @@ export function openCountedStore(store: KeyValueStore): CountedStore {
     if (text === undefined) return undefined;
     const value = parseJson(text);
     if (value === undefined) markCorrupt();
-    else cache.set(key, value);
+    return value;
+  }
+
+  function loadIntoCache(key: string): unknown {
+    const value = loadValue(key);
+    if (value !== undefined) cache.set(key, value);
     return value;
   }
 
@@ -71,7 +79,8 @@ export function openCountedStore(store: KeyValueStore): CountedStore {
   }
 
   return {
-    get: key => cache.get(key) ?? loadValue(key),
+    get: (key, options) =>
+      options?.bypassesCache ? loadValue(key) : (cache.get(key) ?? loadIntoCache(key)),
     listKeys: () => store.listKeys(),
     write(entries, onWritten) {
       const updates = entries

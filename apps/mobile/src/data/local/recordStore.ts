@@ -1,7 +1,7 @@
 import type { RecordType, SyncFields } from '@/domain/records/records';
 import type { TypedRecord } from './changes';
 import type { ChangeTracker } from './changeTracker';
-import type { CountedStore } from './countedStore';
+import type { CountedStore, ReadOptions } from './countedStore';
 import {
   buildParentIndexKey,
   buildRecordKey,
@@ -25,7 +25,7 @@ type ReplacementListener = (replacement: Replacement) => void;
 export type RecordStore = {
   get: (type: RecordType, id: string) => SyncFields | undefined;
   listByType: (type: RecordType) => SyncFields[];
-  listChildren: (relation: Relation, parentId: string) => SyncFields[];
+  listChildren: (relation: Relation, parentId: string, options?: ReadOptions) => SyncFields[];
   /** Lists every key of the file, so only repair and a full resync call it. */
   scanRecords: () => Generator<TypedRecord, void>;
   addToIndexes: (typedRecords: readonly TypedRecord[]) => void;
@@ -40,19 +40,23 @@ export type RecordStore = {
 export function createRecordStore(store: CountedStore, tracker: ChangeTracker): RecordStore {
   const replacementListeners: ReplacementListener[] = [];
 
-  function readRecord(key: string): SyncFields | undefined {
-    return store.get(key) as SyncFields | undefined;
+  function readRecord(key: string, options?: ReadOptions): SyncFields | undefined {
+    return store.get(key, options) as SyncFields | undefined;
   }
 
-  function readIndex(indexKey: string): readonly string[] {
-    return (store.get(indexKey) as string[] | undefined) ?? [];
+  function readIndex(indexKey: string, options?: ReadOptions): readonly string[] {
+    return (store.get(indexKey, options) as string[] | undefined) ?? [];
   }
 
   // Only the index key is tracked, because a write to a record also marks its index keys.
-  function listIndexedRecords(type: RecordType, indexKey: string): SyncFields[] {
+  function listIndexedRecords(
+    type: RecordType,
+    indexKey: string,
+    options?: ReadOptions,
+  ): SyncFields[] {
     tracker.markRead(indexKey);
-    return readIndex(indexKey)
-      .map(id => readRecord(buildRecordKey(type, id)))
+    return readIndex(indexKey, options)
+      .map(id => readRecord(buildRecordKey(type, id), options))
       .filter(record => record !== undefined);
   }
 
@@ -98,10 +102,12 @@ export function createRecordStore(store: CountedStore, tracker: ChangeTracker): 
       return readRecord(key);
     },
     listByType: type => listIndexedRecords(type, buildTypeIndexKey(type)),
-    listChildren: (relation, parentId) =>
-      listIndexedRecords(relation.childType, buildParentIndexKey(relation, parentId)).filter(
-        child => getParentId(child, relation) === parentId,
-      ),
+    listChildren: (relation, parentId, options) =>
+      listIndexedRecords(
+        relation.childType,
+        buildParentIndexKey(relation, parentId),
+        options,
+      ).filter(child => getParentId(child, relation) === parentId),
     *scanRecords() {
       for (const key of store.listKeys()) {
         const record = isRecordKey(key) ? readRecord(key) : undefined;

@@ -1,6 +1,7 @@
 import type { RecordFields, RecordType, SyncFields } from '@/domain/records/records';
 import type { Clock } from '@/platform/clock/Clock';
 import type { TypedRecord } from './changes';
+import type { ReadOptions } from './countedStore';
 import { hasMoved, listUndeletedChildren } from './hierarchy';
 import type { LocalWriter } from './localWriter';
 import type { RecordStore } from './recordStore';
@@ -14,7 +15,7 @@ import type { Visibility } from './visibility';
  */
 export type Table<T extends SyncFields, Field extends ParentField = never> = {
   get: (id: string) => T | undefined;
-  listBy: (field: Field, parentId: string) => T[];
+  listBy: (field: Field, parentId: string, options?: ReadOptions) => T[];
   create: (fields: RecordFields<T>, id?: string) => T;
   createMany: (fieldsList: readonly RecordFields<T>[]) => T[];
   /** A deleted record stays deleted. */
@@ -85,13 +86,13 @@ export function createTable<T extends SyncFields>(
     get: id => getVisibleRecord(type, id) as T | undefined,
     listAll: () =>
       records.listByType(type).filter(record => isVisible(record, parentRelations)) as T[],
-    listBy(field, parentId) {
+    listBy(field, parentId, options) {
       const relation = parentRelations.find(candidate => candidate.field === field);
       if (relation === undefined) throw new Error(`Type ${type} has no index on ${field}`);
       if (getVisibleRecord(relation.parentType, parentId) === undefined) return [];
       const otherRelations = parentRelations.filter(candidate => candidate !== relation);
       return records
-        .listChildren(relation, parentId)
+        .listChildren(relation, parentId, options)
         .filter(record => isVisible(record, otherRelations)) as T[];
     },
     create: (fields, id = generateId()) =>

@@ -58,3 +58,13 @@ it('writes the index and the key counts once for 2,000 athletes', () => {
 
   expect(phone.storage.getAccessCounts().writeCount).toBe(2 * 2000 + 3);
 });
+
+it('does not cache a list that bypasses the cache', () => {
+  const { phone, setId } = createPhoneWithHistory(1);
+  phone.database.jumps.listBy('setId', setId, { bypassesCache: true });
+  phone.storage.resetAccessCounts();
+
+  phone.database.jumps.listBy('setId', setId);
+
+  expect(phone.storage.getAccessCounts().readCount).toBe(2);
+});
