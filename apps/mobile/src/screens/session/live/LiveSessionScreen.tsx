@@ -1,7 +1,7 @@
 import { ThemeScope } from '@airmark/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { endSession, hasRecordedJumps } from '@/application/session/endSession';
@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/screens/ScreenProps';
 
 import { ClosedSession } from './components/ClosedSession';
 import { LiveSet } from './components/LiveSet';
+import { SetStateProvider } from './SetStateProvider';
 
 type SessionContentProps = Pick<ScreenProps<'LiveSession'>, 'navigation'>;
 
@@ -20,17 +21,20 @@ function SessionContent({ navigation }: SessionContentProps): ReactElement | nul
   const saveOnce = useSaveOnce();
   const currentSet = useLiveSessionState(state => state.currentSet);
   const [isEndedHere, setIsEndedHere] = useState(false);
+  const sessionId = currentSet?.sessionId;
 
-  function endAndLeave(sessionId: string): void {
-    if (!saveOnce(() => endSession(liveSession))) return;
+  const endAndLeave = useCallback(() => {
+    if (!sessionId || !saveOnce(() => endSession(liveSession))) return;
     setIsEndedHere(true);
     if (hasRecordedJumps(database, sessionId)) navigation.replace('SessionDetail', { sessionId });
     else navigation.popTo('Home');
-  }
+  }, [database, liveSession, navigation, saveOnce, sessionId]);
 
   if (currentSet) {
     return (
-      <LiveSet currentSet={currentSet} onEndSession={() => endAndLeave(currentSet.sessionId)} />
+      <SetStateProvider currentSet={currentSet}>
+        <LiveSet onEndSession={endAndLeave} />
+      </SetStateProvider>
     );
   }
   return isEndedHere ? null : <ClosedSession onDone={() => navigation.popTo('Home')} />;

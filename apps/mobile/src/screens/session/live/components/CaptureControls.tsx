@@ -6,10 +6,10 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { pauseSession, resumeSession } from '@/application/session/pauseSession';
 import { endSet } from '@/application/session/setOperations';
+import { HideableView } from '@/features/live-session/HideableView';
 import { useLiveLayout } from '@/features/live-session/useLiveLayout';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveSessionState } from '@/hooks/useLiveSessionState';
@@ -44,18 +44,18 @@ function ControlButton({
   );
 }
 
-type CaptureControlsProps = { openOverlay: OpenOverlay };
+type CaptureButtonsProps = { openOverlay: OpenOverlay };
 
-export const CaptureControls = memo(function CaptureControls({
+const CaptureButtons = memo(function CaptureButtons({
   openOverlay,
-}: CaptureControlsProps): ReactElement {
+}: CaptureButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { liveSession } = useAccount();
   const save = useSave();
   const isPaused = useLiveSessionState(state => state.isPaused);
   const isMatConnected = useMatState(state => state.status === 'connected');
   return (
-    <View className="flex-row gap-2">
+    <>
       {isPaused || !isMatConnected ? (
         <ControlButton
           icon={Play}
@@ -81,6 +81,19 @@ export const CaptureControls = memo(function CaptureControls({
         label={t('live.queue.title')}
         onPress={() => openOverlay('queue')}
       />
-    </View>
+    </>
+  );
+});
+
+type CaptureControlsProps = CaptureButtonsProps & { isVisible: boolean };
+
+export const CaptureControls = memo(function CaptureControls({
+  isVisible,
+  openOverlay,
+}: CaptureControlsProps): ReactElement {
+  return (
+    <HideableView isVisible={isVisible} className="flex-row gap-2">
+      <CaptureButtons openOverlay={openOverlay} />
+    </HideableView>
   );
 });

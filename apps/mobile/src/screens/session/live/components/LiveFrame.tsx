@@ -1,5 +1,5 @@
 import { ToastOutlet } from '@airmark/ui';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,25 +9,13 @@ import { ScrollPane } from './ScrollPane';
 
 const VERTICAL_PADDING = { compact: 8, regular: 8, large: 20 };
 
-/** The negative margin cancels the outlet's own screen margin. */
-const PaneToasts = memo(function PaneToasts(): ReactElement {
-  return (
-    <View className="-mx-5">
-      <ToastOutlet />
-    </View>
-  );
-});
-
 type LiveFrameProps = {
   topBar: ReactNode;
   /** The athlete and the live number. It never scrolls, and no toast covers it. */
   header: ReactNode;
   panel: ReactNode;
   lists: ReactNode;
-  /** Lists below an incomplete panel are hidden, because they are about to move. */
-  isPanelComplete: boolean;
   controls: ReactNode;
-  scrollResetKey: string;
 };
 
 /** Arranges Live Session in one column, or in two panes in landscape. */
@@ -36,9 +24,7 @@ export function LiveFrame({
   header,
   panel,
   lists,
-  isPanelComplete,
   controls,
-  scrollResetKey,
 }: LiveFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isSplit, scale, margin, sidePaneWidth } = useLiveLayout();
@@ -54,23 +40,21 @@ export function LiveFrame({
       {isSplit && (
         <View className={`flex-1 ${scale === 'large' ? 'gap-4' : 'gap-1'}`}>
           {header}
-          <ScrollPane resetKey={scrollResetKey}>{panel}</ScrollPane>
+          <ScrollPane>{panel}</ScrollPane>
         </View>
       )}
       <View className="gap-2" style={isSplit ? { width: sidePaneWidth } : { flex: 1 }}>
         {topBar}
         {!isSplit && header}
         <View className="flex-1 overflow-hidden">
-          <ScrollPane resetKey={scrollResetKey}>
+          <ScrollPane>
             {!isSplit && panel}
-            <View
-              collapsable={false}
-              className={`gap-3 ${isPanelComplete || isSplit ? '' : 'opacity-0'}`}
-            >
-              {lists}
-            </View>
+            {lists}
           </ScrollPane>
-          <PaneToasts />
+          {/* The negative margin cancels the outlet's own screen margin. */}
+          <View className="-mx-5">
+            <ToastOutlet />
+          </View>
         </View>
         {controls}
       </View>

@@ -9,13 +9,13 @@ import { QueueFlow } from '@/features/live-session/queue/QueueFlow';
 import { useQueue } from '@/features/live-session/queue/useQueue';
 import { TargetsSheet } from '@/features/live-session/targets/TargetsSheet';
 import { useSessionTargets } from '@/features/live-session/targets/useSessionTargets';
-import type { SetView } from '@/features/live-session/useSetView';
 import { MoveSetSheet } from '@/features/move-set/MoveSetSheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useSave } from '@/hooks/useSave';
 import type { CurrentSet } from '@/stores/liveSessionStore';
 
 import type { OpenOverlay, Overlay } from '../Overlay';
+import { useSetStates } from '../SetStateProvider';
 import { ExitDialog } from './ExitDialog';
 import { SetMenuSheet } from './SetMenuSheet';
 
@@ -39,7 +39,6 @@ function SessionTargetsSheet({ currentSet, onClose }: SessionTargetsSheetProps):
 
 type LiveOverlayProps = {
   overlay: Overlay;
-  view: SetView;
   openOverlay: OpenOverlay;
   onEndSession: () => void;
   onClose: () => void;
@@ -47,7 +46,6 @@ type LiveOverlayProps = {
 
 export function LiveOverlay({
   overlay,
-  view,
   openOverlay,
   onEndSession,
   onClose,
@@ -55,6 +53,7 @@ export function LiveOverlay({
   const { t } = useTranslation();
   const { liveSession } = useAccount();
   const save = useSave();
+  const { view } = useSetStates().deferred;
   const { currentSet, recordedSet } = view;
 
   switch (overlay) {

@@ -1,17 +1,25 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-type ScrollPaneProps = PropsWithChildren<{
-  /** The pane scrolls back to its top when this changes. */
-  resetKey: string;
-}>;
+import { useSetStates } from '../SetStateProvider';
 
-export function ScrollPane({ resetKey, children }: ScrollPaneProps): ReactElement {
+type ResetTriggerProps = { onReset: () => void };
+
+/** A separate component, so that a landing does not render the scroll view. */
+function ResetTrigger({ onReset }: ResetTriggerProps): null {
+  const { view, phase } = useSetStates().current;
+  const jumpId = phase === 'result' ? view.jumps.at(-1)?.id : undefined;
+  useEffect(() => onReset(), [onReset, view.currentSet, phase, jumpId]);
+  return null;
+}
+
+/** Scrolls back to its top for a new set, phase or jump. */
+export function ScrollPane({ children }: PropsWithChildren): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isScrolledRef = useRef(false);
-  useEffect(() => {
+  const scrollToTop = useCallback(() => {
     if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [resetKey]);
+  }, []);
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -25,6 +33,7 @@ export function ScrollPane({ resetKey, children }: ScrollPaneProps): ReactElemen
       className="flex-1"
       contentContainerClassName="grow gap-3"
     >
+      <ResetTrigger onReset={scrollToTop} />
       {children}
     </ScrollView>
   );

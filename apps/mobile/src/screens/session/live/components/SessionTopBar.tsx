@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 import { useMatState } from '@/hooks/useMatState';
 
 import type { OpenOverlay } from '../Overlay';
@@ -30,13 +31,13 @@ function MatChip(): ReactElement {
   );
 }
 
-type SessionTopBarProps = { protocolName: string; openOverlay: OpenOverlay };
+type SessionTopBarProps = { openOverlay: OpenOverlay };
 
 export const SessionTopBar = memo(function SessionTopBar({
-  protocolName,
   openOverlay,
 }: SessionTopBarProps): ReactElement {
   const { t } = useTranslation();
+  const protocolName = useLiveSessionState(state => state.currentSet?.protocol.name ?? '');
   return (
     <View className="flex-row items-center justify-between gap-1.5">
       <IconButton icon={X} label={t('live.controls.leave')} onPress={() => openOverlay('exit')} />
