@@ -15,3 +15,7 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would corrupt names such as O'Neill.
   interpolation: { escapeValue: false },
 });
+
+// The built-in formatter creates an Intl.NumberFormat for each new combination of a text's values.
+const NUMBER_FORMAT = new Intl.NumberFormat('en');
+i18n.services.formatter?.add('number', (value: number) => NUMBER_FORMAT.format(value));
