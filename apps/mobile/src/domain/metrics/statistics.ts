@@ -20,6 +20,9 @@ export function sortBestFirst(metric: Metric, values: readonly number[]): number
 
 /** Returns null if `values` is empty. */
 export function summarizeValues(metric: Metric, values: readonly number[]): MetricSummary | null {
-  const [best] = sortBestFirst(metric, values);
-  return best === undefined ? null : { best, mean: computeMean(values), jumpCount: values.length };
+  if (values.length === 0) return null;
+  const best = values.reduce((left, right) =>
+    computeImprovement(metric, right, left) > 0 ? right : left,
+  );
+  return { best, mean: computeMean(values), jumpCount: values.length };
 }

@@ -32,7 +32,7 @@ function ResultSets({ result, onMoveSet, onDeleteJump }: ResultSetsProps): React
       key={set.id}
       set={set}
       personalBest={personalBest}
-      onMove={() => onMoveSet(set)}
+      onMove={onMoveSet}
       onDeleteJump={onDeleteJump}
     />
   ));

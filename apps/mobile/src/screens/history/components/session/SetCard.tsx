@@ -1,6 +1,6 @@
 import { Button, Card, Text } from '@airmark/ui';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,11 +19,16 @@ type SetCardProps = {
   set: RecordedSet;
   /** Of the result that `set` belongs to. Its jump may be in another set. */
   personalBest: PersonalBest | null;
-  onMove: () => void;
+  onMove: (set: RecordedSet) => void;
   onDeleteJump: (jump: Jump) => void;
 };
 
-export function SetCard({ set, personalBest, onMove, onDeleteJump }: SetCardProps): ReactElement {
+export const SetCard = memo(function SetCard({
+  set,
+  personalBest,
+  onMove,
+  onDeleteJump,
+}: SetCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useDateLabels();
   // Later jumps would follow the live session's current set to the other athlete.
@@ -52,7 +57,7 @@ export function SetCard({ set, personalBest, onMove, onDeleteJump }: SetCardProp
             icon={ArrowRightLeft}
             label={t('history.moveSet.shortAction')}
             accessibilityLabel={t('history.moveSet.action')}
-            onPress={onMove}
+            onPress={() => onMove(set)}
           />
         )}
       </View>
@@ -62,4 +67,4 @@ export function SetCard({ set, personalBest, onMove, onDeleteJump }: SetCardProp
       <JumpTable set={set} personalBest={personalBest} onDeleteJump={onDeleteJump} />
     </Card>
   );
-}
+});
