@@ -105,6 +105,7 @@ test('walk-in', async ({ page }) => {
   await pressButton(page, /Tess Whitford/);
   await pressButton(page, 'Next: Maya Okafor');
   await sendJumps(page, [500]);
+  await expect(page.getByText('Set complete')).toBeVisible();
 
   await pressButton(page, 'Queue');
   await pressButton(page, 'Add athlete');
@@ -112,6 +113,7 @@ test('walk-in', async ({ page }) => {
   await pressButton(page, 'Test now');
   await waitForSheetsToClose(page);
   await sendJumps(page, [510]);
+  await expect(page.getByText('Set complete')).toBeVisible();
 
   await pressButton(page, 'Queue');
   await pressControl(page, 'radio', 'Ranking');
