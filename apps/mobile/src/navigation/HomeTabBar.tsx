@@ -33,6 +33,8 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <View className="items-center" style={sideInsets}>
+        {/* Hides the content that would show between the session bar and the tabs. */}
+        <View className="absolute inset-x-0 bottom-0 h-10 bg-background" />
         <View className="w-full px-3 pb-2.5" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
           <SessionBar />
         </View>
@@ -54,7 +56,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
                 role="tab"
                 aria-selected={name === selectedName}
                 onPress={() => navigation.navigate(name)}
-                className="min-h-13 flex-1 items-center justify-center gap-0.5 pt-1.5 active:opacity-60"
+                className="min-h-13 flex-1 items-center justify-center gap-0.5 pt-2 pb-1 active:opacity-60"
               >
                 <Icon icon={icon} size={24} color={color} />
                 <Text variant="footnote" color={color} maxFontSizeMultiplier={1.3}>
