@@ -13,6 +13,7 @@ import type { SetView } from '../useSetView';
 
 /** A fraction of the live number's font size. */
 const BARS_HEIGHT_RATIO = 0.52;
+const MAX_BARS_HEIGHT = 110;
 
 type SummaryDetailsProps = {
   view: SetView;
@@ -50,7 +51,7 @@ export function SummaryDetails({
         metric={summary.metric}
         targets={targets}
         width={width}
-        height={maxValueFontSize * BARS_HEIGHT_RATIO}
+        height={Math.min(MAX_BARS_HEIGHT, maxValueFontSize * BARS_HEIGHT_RATIO)}
       />
       <SetStatistics summary={summary} protocol={protocol} size={statisticSize} />
     </>
