@@ -5,7 +5,7 @@ const DEFAULT_SLICE_MS = 4;
  * For work that a screen is waiting for. A pause between slices can last a frame, so default slices
  * would mostly wait.
  */
-export const LONG_SLICE_MS = 25;
+export const LONG_SLICE_MS = 45;
 
 type SliceOptions = {
   sliceMs?: number;
