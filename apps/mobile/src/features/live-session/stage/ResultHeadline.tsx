@@ -19,9 +19,9 @@ import { RestTimer } from './RestTimer';
 const RECENT_JUMP_COUNT = 6;
 /** Fractions of the pane's width that stay free beside the number. */
 const ASIDE_FRACTIONS = { restTimer: 0.17, bars: 0.28 };
-/** Fractions of the font size. The offset aligns the aside with the digits' baseline. */
+/** Fractions of the font size. The inset aligns the aside with the digits' top or baseline. */
 const BARS_HEIGHT_RATIO = 0.42;
-const BASELINE_OFFSET_RATIO = 0.1;
+const DIGIT_INSET_RATIO = 0.1;
 
 type ResultHeadlineProps = { view: SetView; jump: Jump };
 
@@ -61,7 +61,10 @@ export function ResultHeadline({ view, jump }: ResultHeadlineProps): ReactElemen
           maxFontSize={maxValueFontSize}
           maxWidth={mainPaneWidth - asideWidth}
         />
-        <View style={{ marginBottom: maxValueFontSize * BASELINE_OFFSET_RATIO }}>
+        <View
+          className={hasRest ? 'self-start' : 'self-end'}
+          style={{ marginVertical: maxValueFontSize * DIGIT_INSET_RATIO }}
+        >
           {hasRest && <RestTimer />}
           {!hasRest && recentJumps.length > 1 && (
             <JumpBars

@@ -63,6 +63,7 @@ export function SummaryCard({ view, showsDetails }: SummaryCardProps): ReactElem
       <SummaryHeadline
         summary={summary}
         lastJump={countedJumps.length > 1 ? countedJumps.at(-1) : undefined}
+        isPersonalBest={view.personalBest !== null}
         badges={showsDetails && <SummaryBadges view={view} />}
         width={width}
       />

@@ -19,6 +19,8 @@ type SummaryHeadlineProps = {
   /** The landing that completes a set opens the summary, so its own result is shown here. */
   lastJump: Jump | undefined;
   badges: ReactNode;
+  /** Its badge leaves room only for the metric's short name. */
+  isPersonalBest: boolean;
   width: number;
 };
 
@@ -26,6 +28,7 @@ export function SummaryHeadline({
   summary: { metric, best },
   lastJump,
   badges,
+  isPersonalBest,
   width,
 }: SummaryHeadlineProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export function SummaryHeadline({
     <View>
       <View className="min-h-6 flex-row items-center gap-1.5">
         <Text variant="overline" color="muted" maxFontSizeMultiplier={1.4} className="flex-1">
-          {t(`metrics.best.${metric}`)}
+          {t(`metrics.${isPersonalBest ? 'name' : 'best'}.${metric}`)}
         </Text>
         {badges}
       </View>

@@ -51,8 +51,8 @@ export function LiveFrame({
             {!isSplit && panel}
             {lists}
           </ScrollPane>
-          {/* The negative margin cancels the outlet's own screen margin. */}
-          <View className="-mx-5">
+          {/* The offsets cancel the outlet's own margins. */}
+          <View className="top-1 -mx-5">
             <ToastOutlet />
           </View>
         </View>
