@@ -34,3 +34,10 @@ export function listChildRelations(parentType: RecordType): Relation[] {
 export function getParentId(child: SyncFields, relation: Relation): string {
   return (child as SyncFields & Record<ParentField, string>)[relation.field];
 }
+
+/** Whether `next`, a later version of `previous`, has another parent. */
+export function hasMoved(type: RecordType, previous: SyncFields, next: SyncFields): boolean {
+  return listParentRelations(type).some(
+    relation => getParentId(previous, relation) !== getParentId(next, relation),
+  );
+}

@@ -1,11 +1,11 @@
 import type { Schemas } from '@/data/remote/Schemas';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { AccountFiles } from './accountFiles';
+import { createCascade } from './cascade';
 import { toChange, toTypedRecord, type Change } from './changes';
 import { CURSOR_KEY } from './keys';
 import type { LocalWriter } from './localWriter';
 import type { OutboxEntry, RejectionError } from './outbox';
-import { tombstoneChildren } from './tombstoneChildren';
 
 type Cursor = Schemas['Cursor'];
 type PushResult = Schemas['PushResult'];
@@ -31,10 +31,13 @@ export type SyncStore = {
 };
 
 export function createSyncStore(
-  { recordsFile, records, outbox, tracker }: AccountFiles,
+  files: AccountFiles,
   writer: LocalWriter,
   generateId: () => string,
 ): SyncStore {
+  const { recordsFile, records, outbox, tracker } = files;
+  const cascade = createCascade(files, writer, generateId);
+
   function getCursor(): Cursor | null {
     return (recordsFile.get(CURSOR_KEY) as Cursor | undefined) ?? null;
   }
@@ -67,14 +70,25 @@ export function createSyncStore(
     return entry?.record.changeId === changeId ? entry : undefined;
   }
 
+  /** A failed write may have reached only the outbox, and the server returns no pushed record. */
+  function storePushedRecords(results: PushResult[]): void {
+    records.merge(results.map(findPushedEntry).filter(entry => entry !== undefined));
+  }
+
   /**
-   * Runs after the pulled records are stored, so that it skips a child that another phone moved, and
-   * before the entries are removed, so that a kill cannot leave a deletion unfinished.
+   * Runs before the pushed entries are removed and the cursor advances, so that it is repeated after
+   * a kill. The children of a pulled tombstone are left to the phone that pushed it.
    */
-  function* cascadeDeletions(results: PushResult[]): Generator<void, void> {
+  function* cascadeDeletions(changes: Change[], results: PushResult[]): Generator<void, void> {
+    for (const change of changes) {
+      const { type, id, deletedAt } = change;
+      if (deletedAt === null) yield* cascade.updateChildren({ type, record: change });
+      else cascade.updateRecord(type, id);
+      yield;
+    }
     for (const result of results) {
       const entry = findPushedEntry(result);
-      if (entry) yield* tombstoneChildren(entry, { records, outbox, writer, generateId });
+      if (entry) yield* cascade.updateChildren(entry);
       yield;
     }
   }
@@ -90,8 +104,6 @@ export function createSyncStore(
       else acknowledgedEntries.push(entry);
     }
     outbox.put(rejectedEntries);
-    // The server does not return a pushed record, so `records` must hold it before its entry goes.
-    records.merge(acknowledgedEntries);
     outbox.remove(acknowledgedEntries);
   }
 
@@ -126,7 +138,8 @@ export function createSyncStore(
           checkpointId: cursor.checkpointId,
         });
         yield* writeInBatches(changes, batch => records.merge(batch.map(toTypedRecord)));
-        yield* cascadeDeletions(pushResults);
+        yield* writeInBatches(pushResults, storePushedRecords);
+        yield* cascadeDeletions(changes, pushResults);
         yield* writeInBatches(pushResults, applyPushResults);
         writeCursor(cursor);
       } finally {

@@ -1,12 +1,10 @@
 import type { RecordFields, RecordType, SyncFields } from '@/domain/records/records';
 import type { Clock } from '@/platform/clock/Clock';
-import type { TypedRecord } from './changes';
 import type { ReadOptions } from './countedStore';
-import { hasMoved, listUndeletedChildren } from './hierarchy';
 import type { LocalWriter } from './localWriter';
 import type { RecordStore } from './recordStore';
 import { listParentRelations, type ParentField } from './relations';
-import { buildTombstone, computeUpdatedAt } from './versions';
+import { computeUpdatedAt, isCascadedTombstone } from './versions';
 import type { Visibility } from './visibility';
 
 /**
@@ -18,11 +16,11 @@ export type Table<T extends SyncFields, Field extends ParentField = never> = {
   listBy: (field: Field, parentId: string, options?: ReadOptions) => T[];
   create: (fields: RecordFields<T>, id?: string) => T;
   createMany: (fieldsList: readonly RecordFields<T>[]) => T[];
-  /** A deleted record stays deleted. */
+  /** A record that `delete` tombstoned stays deleted. */
   update: (id: string, patch: Partial<RecordFields<T>>) => T;
   /** Tombstones the record, which hides its descendants. The next sync tombstones them. */
   delete: (id: string) => void;
-  /** Clears the tombstone of this record, but not those of its descendants. */
+  /** Clears the record's tombstone. The next sync clears those that it cascaded. */
   restore: (id: string) => T;
 };
 
@@ -65,21 +63,12 @@ export function createTable<T extends SyncFields>(
     return record;
   }
 
-  function buildChildVersions(id: string): TypedRecord[] {
-    return listUndeletedChildren(records, type, id).map(child => ({
-      type: child.type,
-      record: { ...child.record, ...buildVersionFields(child.record) },
-    }));
-  }
-
   function savePatch(id: string, patch: Partial<RecordFields<T>> | { deletedAt: null }): T {
     const previous = getPreviousVersion(id);
     if (previous === undefined) throw new Error(`No ${type} has id ${id}`);
-    const record = { ...previous, ...patch, id, ...buildVersionFields(previous) };
-    // Another phone may have deleted the old parent. The children must beat their tombstones too.
-    const children = hasMoved(type, previous, record) ? buildChildVersions(id) : [];
-    writer.write([{ type, record }, ...children]);
-    return record;
+    // The new version has no cascade mark, so a tombstone kept in it could never be taken back.
+    const deletedAt = isCascadedTombstone(previous) ? null : previous.deletedAt;
+    return saveRecord({ ...previous, deletedAt, ...patch, id, ...buildVersionFields(previous) });
   }
 
   return {
@@ -107,7 +96,7 @@ export function createTable<T extends SyncFields>(
       const record = getPreviousVersion(id);
       if (record === undefined || record.deletedAt !== null) return;
       const deletedAt = new Date(clock.now()).toISOString();
-      writer.write([buildTombstone({ type, record }, deletedAt, generateId())]);
+      saveRecord({ ...record, deletedAt, ...buildVersionFields(record) });
     },
     restore: id => savePatch(id, { deletedAt: null }),
   };

@@ -1,5 +1,7 @@
 import type { SyncFields, Timestamp } from '@/domain/records/records';
-import type { TypedRecord } from './changes';
+
+/** Marks a version that a cascade wrote. No version 4 UUID starts with it, and all sort after it. */
+const CASCADE_CHANGE_ID_PREFIX = '00000000-0000-0000-';
 
 /** The merge rule, which the server applies too: the greater `(updatedAt, changeId)` wins. */
 export function isNewerVersion(candidate: SyncFields, current: SyncFields | undefined): boolean {
@@ -14,11 +16,21 @@ export function computeUpdatedAt(nowMs: number, previous: SyncFields | undefined
   return new Date(Math.max(nowMs, minUpdatedAtMs)).toISOString();
 }
 
-export function buildTombstone(
-  { type, record }: TypedRecord,
-  deletedAt: Timestamp,
-  changeId: string,
-): TypedRecord {
-  const updatedAt = computeUpdatedAt(Date.parse(deletedAt), record);
-  return { type, record: { ...record, deletedAt, updatedAt, changeId } };
+/** The result beats `previous`, and loses to any edit of `previous` on another phone. */
+export function buildCascadedVersion(
+  previous: SyncFields,
+  deletedAt: Timestamp | null,
+  randomId: string,
+): SyncFields {
+  return {
+    ...previous,
+    deletedAt,
+    updatedAt: new Date(Date.parse(previous.updatedAt) + 1).toISOString(),
+    changeId: CASCADE_CHANGE_ID_PREFIX + randomId.slice(CASCADE_CHANGE_ID_PREFIX.length),
+  };
+}
+
+/** Whether the record is deleted only because a parent was. */
+export function isCascadedTombstone({ deletedAt, changeId }: SyncFields): boolean {
+  return deletedAt !== null && changeId.startsWith(CASCADE_CHANGE_ID_PREFIX);
 }

@@ -1,8 +1,7 @@
 import type { RecordType, SyncFields } from '@/domain/records/records';
 import type { ChangeTracker } from './changeTracker';
-import { hasMoved } from './hierarchy';
 import type { RecordStore } from './recordStore';
-import { getParentId, listParentRelations, type Relation } from './relations';
+import { getParentId, hasMoved, listParentRelations, type Relation } from './relations';
 
 /** A query tracks this one key in place of each ancestor that is already known to be visible. */
 const ANCESTORS_TRACKING_KEY = 'ancestors';

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { Client } from 'pg';
-import { buildCustomProtocol, buildJump, buildTarget } from '@dev/builders/recordBuilders';
+import {
+  buildAthlete,
+  buildCustomProtocol,
+  buildJump,
+  buildTarget,
+} from '@dev/builders/recordBuilders';
 import { startTestServer, type TestServer } from '@dev/server/testServer';
 import {
   ACCOUNT_ID,
@@ -11,7 +16,10 @@ import {
   type TestPhone,
 } from '@/data/local/__tests__/testPhone';
 import { openAccountFiles } from '@/data/local/accountFiles';
+import type { Change } from '@/data/local/changes';
+import { getParentId, listParentRelations } from '@/data/local/relations';
 import { updateSettings } from '@/data/local/settings';
+import { isCascadedTombstone } from '@/data/local/versions';
 import type { SyncFields } from '@/domain/records/records';
 import { runSync } from '../runSync';
 import { listVisibleRecords } from './simulation/edits';
@@ -54,6 +62,17 @@ function listVersions(records: SyncFields[]) {
 
 function listVisibleVersions({ database }: TestPhone) {
   return listVersions(Object.values(listVisibleRecords(database)).flat());
+}
+
+function listCascadedTombstonesWithoutDeletedParent(changes: Change[]) {
+  const undeletedIds = changes.filter(change => change.deletedAt === null).map(({ id }) => id);
+  return changes
+    .filter(isCascadedTombstone)
+    .filter(change =>
+      listParentRelations(change.type).every(relation =>
+        undeletedIds.includes(getParentId(change, relation)),
+      ),
+    );
 }
 
 async function syncToNewPhone(phone: TestPhone) {
@@ -109,6 +128,35 @@ it('marks only the record that the server rejects as failed', async () => {
   expect(listAirTimes(newPhone.database, set.id)).toEqual([500]);
 });
 
+it.each([
+  ['deleting', 'moving'],
+  ['moving', 'deleting'],
+] as const)(
+  'keeps a set that was moved before its old athlete was deleted, if the %s phone syncs first',
+  async (firstName, secondName) => {
+    const { postSync } = await createServerAccount(server.baseUrl, postgres);
+    const phones = { moving: createTestPhone(), deleting: createTestPhone() };
+    async function syncPhones(...names: (keyof typeof phones)[]) {
+      for (const name of names)
+        await runSync({ syncStore: phones[name].database.syncStore, postSync });
+    }
+    const { database } = phones.moving;
+    const { roster, athlete, set } = createSetWithParents(database);
+    const newAthlete = database.athletes.create(buildAthlete({ rosterId: roster.id }));
+    database.jumps.create(buildJump({ setId: set.id, airMs: 500 }));
+    await syncPhones('moving', 'deleting');
+    database.sets.update(set.id, { athleteId: newAthlete.id });
+    phones.deleting.clock.nowMs += 60_000;
+    phones.deleting.database.athletes.delete(athlete.id);
+
+    await syncPhones(firstName, secondName, firstName);
+
+    const expectedRecords = { sets: [{ athleteId: newAthlete.id }], jumps: [{ airMs: 500 }] };
+    expect(listVisibleRecords(phones.moving.database)).toMatchObject(expectedRecords);
+    expect(listVisibleRecords(phones.deleting.database)).toMatchObject(expectedRecords);
+  },
+);
+
 it(
   'converges three phones under mixed faults, with nothing lost or duplicated',
   async () => {
@@ -121,6 +169,7 @@ it(
         change.type === 'jump' ? [change.index] : [],
       );
       expect(lostChanges).toEqual([]);
+      expect(listCascadedTombstonesWithoutDeletedParent(serverChanges)).toEqual([]);
       expect(jumpIndexes).toEqual([...new Set(jumpIndexes)]);
       for (const phone of phones) {
         expect(listVersions(listStoredRecords(phone))).toEqual(listVersions(serverChanges));
