@@ -6,6 +6,7 @@ import { UnsupportedFormatError } from '@/data/local/formatVersion';
 import { deleteLocalDatabase, type LocalDatabase } from '@/data/local/localDatabase';
 import { createAuthApi, type AuthApi, type AuthResponse } from '@/data/remote/authApi';
 import type { Schemas } from '@/data/remote/Schemas';
+import type { CsvSharing } from '@/platform/sharing/CsvSharing';
 import { createAuthStore, type AuthState } from '@/stores/authStore';
 
 import { openCachedUser, persistAuthResponse, revokeTokens } from './persistedAuth';
@@ -30,11 +31,24 @@ function isFullySynced({ syncStore }: LocalDatabase): boolean {
   return syncStore.getPendingCount() === 0 && syncStore.listFailedChanges().length === 0;
 }
 
+function deleteExport(csvSharing: CsvSharing): void {
+  try {
+    csvSharing.deleteFile();
+  } catch {
+    // Signing out must continue. The next export, sign-out or signed-out launch deletes the file.
+  }
+}
+
 export function createAuthController(dependencies: AccountDependencies): AuthController {
-  const { storage, tokenStorage } = dependencies.services;
+  const { storage, tokenStorage, csvSharing } = dependencies.services;
   const store = createAuthStore<Account>();
   const authApi = createAuthApi(dependencies.httpClient);
   let pendingRevocation: Promise<void> | undefined;
+
+  // An export holds athletes' personal data, so none may outlive its account.
+  store.subscribe(({ status }) => {
+    if (status === 'signedOut') deleteExport(csvSharing);
+  });
 
   function getOpenAccount(): Account | undefined {
     const state = store.getState();

@@ -76,6 +76,61 @@ describe('signing out', () => {
   });
 });
 
+describe('the last CSV export', () => {
+  async function createPhoneWithExport() {
+    const phone = await createSignedInPhone();
+    phone.services.csvSharing.createFile('team.csv');
+    return phone;
+  }
+
+  it('is deleted on sign-out, also with a pending write', async () => {
+    const { auth, account, services } = await createPhoneWithExport();
+    createRoster(account);
+
+    auth.signOut();
+
+    expect(services.csvSharing.hasFile()).toBe(false);
+  });
+
+  it('is deleted with the account', async () => {
+    const { auth, account, services } = await createPhoneWithExport();
+
+    await auth.deleteAccount(account, FIRST_COACH);
+
+    expect(services.csvSharing.hasFile()).toBe(false);
+  });
+
+  it('is deleted when the auth session expires', async () => {
+    const { auth, services } = await createPhoneWithExport();
+    await services.tokenStorage.clearTokens();
+
+    auth.start();
+    await waitForSync();
+
+    expect(services.csvSharing.hasFile()).toBe(false);
+  });
+
+  it('does not prevent a sign-out if its deletion fails', async () => {
+    const { auth, services, getStatus } = await createPhoneWithExport();
+    services.csvSharing.setWriteFailure(true);
+
+    auth.signOut();
+
+    expect(getStatus()).toBe('signedOut');
+  });
+
+  it('is deleted at the next launch after a failed deletion', async () => {
+    const { auth, services } = await createPhoneWithExport();
+    services.csvSharing.setWriteFailure(true);
+    auth.signOut();
+    services.csvSharing.setWriteFailure(false);
+
+    auth.start();
+
+    expect(services.csvSharing.hasFile()).toBe(false);
+  });
+});
+
 // With an expired token and 100 ms a response, a sync is refused, refreshes and is repeated.
 describe.each([
   ['before the push', 0],

@@ -8,6 +8,8 @@ import { nativeCsvSharing } from '../nativeCsvSharing';
 
 const mockCacheDirectory = { uri: mockFs.mkdtempSync(path.join(tmpdir(), 'airmark-cache-')) };
 const EXPORT_DIRECTORY = `${mockCacheDirectory.uri}/exports`;
+const mockWriteFile = jest.fn(mockFs.writeFileSync);
+const mockCloseHandle = jest.fn();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -16,6 +18,7 @@ jest.mock('expo-file-system', () => ({
   get Paths() {
     return { cache: mockCacheDirectory };
   },
+  FileMode: { Append: 'wa' },
   Directory: jest.fn((parent: { uri: string }, name: string) => {
     const uri = `${parent.uri}/${name}`;
     return {
@@ -30,11 +33,16 @@ jest.mock('expo-file-system', () => ({
     return {
       uri,
       create: () => mockFs.writeFileSync(uri, '', { flag: 'wx' }),
-      write: (text: string, options?: { append?: boolean }) =>
-        mockFs.writeFileSync(uri, text, { flag: options?.append ? 'a' : 'w' }),
+      open: (mode: string) => ({
+        writeBytes: (bytes: Uint8Array) =>
+          mockWriteFile(uri, bytes, { flag: mode === 'wa' ? 'a' : 'r+' }),
+        close: mockCloseHandle,
+      }),
     };
   }),
 }));
+
+beforeEach(() => mockCloseHandle.mockClear());
 
 afterAll(() => mockFs.rmSync(mockCacheDirectory.uri, { recursive: true }));
 
@@ -53,6 +61,25 @@ it('deletes the previous export', () => {
   nativeCsvSharing.createFile('second.csv');
 
   expect(mockFs.readdirSync(EXPORT_DIRECTORY)).toEqual(['second.csv']);
+});
+
+it('closes the file and throws when storage is full', () => {
+  const file = nativeCsvSharing.createFile('team.csv');
+  mockWriteFile.mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+
+  expect(() => file.appendText('name')).toThrow('No space left on device');
+
+  expect(mockCloseHandle).toHaveBeenCalledTimes(1);
+});
+
+it('deletes the last export on request', () => {
+  nativeCsvSharing.createFile('team.csv');
+
+  nativeCsvSharing.deleteFile();
+
+  expect(mockFs.readdirSync(mockCacheDirectory.uri)).toEqual([]);
 });
 
 it('shares the file as CSV', async () => {
