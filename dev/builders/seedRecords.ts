@@ -42,7 +42,13 @@ export function toChanges(records: SeedRecords): Change[] {
   ];
 }
 
+/** Stores `changes` as a pull would, without advancing the cursor. */
+export function seedChanges({ syncStore }: LocalDatabase, changes: Change[]): void {
+  const cursor = syncStore.getCursor() ?? { syncVersion: 0, checkpointId: null };
+  Array.from(syncStore.applyResponse({ pushResults: [], changes, cursor, hasMore: false }));
+}
+
 /** Stores `records` as already synced. A record is readable only if its parents are stored too. */
 export function seedDatabase(database: LocalDatabase, records: SeedRecords): void {
-  database.mergeRemoteChanges(toChanges(records));
+  seedChanges(database, toChanges(records));
 }

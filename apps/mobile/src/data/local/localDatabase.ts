@@ -11,7 +11,6 @@ import type {
 import type { Clock } from '@/platform/clock/Clock';
 import type { KeyValueStorage, KeyValueStore } from '@/platform/storage/KeyValueStorage';
 import { deleteAccountFiles, openAccountFiles } from './accountFiles';
-import { toTypedRecord, type Change } from './changes';
 import type { ChangeTracker } from './changeTracker';
 import { createLocalWriter } from './localWriter';
 import { recoverFiles } from './recoverFiles';
@@ -31,8 +30,6 @@ export type LocalDatabase = {
   settings: Table<Settings>;
   /** The account's values that never sync. Access them through `createDeviceValue`. */
   deviceStore: KeyValueStore;
-  /** Stores the changes that are newer than the local versions, without queuing them for a push. */
-  mergeRemoteChanges: (changes: readonly Change[]) => void;
   syncStore: SyncStore;
   tracker: Pick<ChangeTracker, 'collectReads' | 'getRevision' | 'subscribe'>;
 };
@@ -66,14 +63,6 @@ export function openLocalDatabase({
     jumps: createTable('jump', context),
     settings: createTable('settings', context),
     deviceStore: files.deviceFile,
-    mergeRemoteChanges(changes) {
-      try {
-        writer.finishRollback();
-        records.merge(changes.map(toTypedRecord));
-      } finally {
-        tracker.notifyListeners();
-      }
-    },
     syncStore: createSyncStore(files, writer, generateId),
     tracker,
   };

@@ -1,3 +1,4 @@
+import { seedChanges } from '@dev/builders/seedRecords';
 import { getSettings, updateSettings } from '../settings';
 import { createTestPhone } from './testPhone';
 
@@ -19,7 +20,7 @@ it('applies settings that arrive from another phone', () => {
   const { database } = createTestPhone();
   updateSettings(source, { units: 'in' });
 
-  database.mergeRemoteChanges([...source.syncStore.scanPendingChanges()]);
+  seedChanges(database, [...source.syncStore.scanPendingChanges()]);
 
   expect(getSettings(database).units).toBe('in');
 });

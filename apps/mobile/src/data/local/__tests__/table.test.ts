@@ -170,7 +170,7 @@ describe('reads', () => {
   });
 });
 
-describe('mergeRemoteChanges', () => {
+describe('a pull', () => {
   it.each([
     ['a later updatedAt', { updatedAt: '2026-03-02T15:00:01Z', changeId: 'a' }, 'Incoming'],
     [
