@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { normalizeCharacterForms, normalizeLine } from '@/domain/text/normalizeText';
+
 const MIN_PASSWORD_LENGTH = 8;
 
 /** The limit of bcrypt, with which the server hashes passwords. */
@@ -26,7 +28,7 @@ export function createCredentialSchemas(messages: CredentialMessages): Credentia
   return {
     email: z
       .string()
-      .trim()
+      .overwrite(normalizeLine)
       .min(1, messages.emailRequired)
       .max(MAX_EMAIL_LENGTH, { error: messages.emailInvalid, abort: true })
       .regex(EMAIL_PATTERN, messages.emailInvalid),
@@ -40,7 +42,7 @@ export function createCredentialSchemas(messages: CredentialMessages): Credentia
       ),
     code: z
       .string()
-      .overwrite(text => text.replace(/[\s-]/g, ''))
+      .overwrite(text => normalizeCharacterForms(normalizeLine(text)).replace(/[ -]/g, ''))
       .regex(/^\d{6}$/, messages.codeInvalid),
   };
 }

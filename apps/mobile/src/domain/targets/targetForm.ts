@@ -9,6 +9,8 @@ import { parseDecimal } from '@/domain/text/parseDecimal';
 
 import type { TargetRule } from './targets';
 
+const THOUSANDS_SEPARATOR_PATTERN = /^\s*(\d)[,.](?=\d{3}\b)/;
+
 export const targetRuleSchema = z.object({
   athleteId: z.string().nullable(),
   metric: z.enum(METRICS),
@@ -41,12 +43,18 @@ function getDisplayRange(metric: Metric, units: LengthUnit): NumberRange {
   return ranges[metric];
 }
 
+/** Times are whole milliseconds, so their "1,200" has a thousands separator. */
+function parseDisplayValue({ metric, value }: TargetFormValues): number | null {
+  const isTime = metric === 'air' || metric === 'ground';
+  return parseDecimal(isTime ? value.replace(THOUSANDS_SEPARATOR_PATTERN, '$1') : value);
+}
+
 export function createTargetFormSchema(
   units: LengthUnit,
   messages: TargetFormMessages,
 ): z.ZodType<TargetRule, TargetFormValues> {
   return targetRuleSchema.extend({ value: z.string() }).transform((values, context) => {
-    const displayValue = parseDecimal(values.value) ?? 0;
+    const displayValue = parseDisplayValue(values) ?? 0;
     const range = getDisplayRange(values.metric, units);
     if (displayValue >= range.min && displayValue <= range.max) {
       return { ...values, value: toStoredValue(values.metric, displayValue, units) };

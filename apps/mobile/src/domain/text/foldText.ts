@@ -1,4 +1,4 @@
-import { normalizeLine } from './normalizeText';
+import { normalizeCharacterForms, normalizeLine } from './normalizeText';
 
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const IGNORED_PUNCTUATION_PATTERN = /['‘’ʻʼ`´"“”.]/g;
@@ -23,7 +23,7 @@ const UNDECOMPOSED_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).joi
 /** Returns a comparison key that ignores case, accents, punctuation and spacing between words. */
 export function foldText(text: string): string {
   return normalizeLine(
-    text
+    normalizeCharacterForms(text)
       .toLowerCase()
       .normalize('NFD')
       .replace(ACCENT_PATTERN, '')

@@ -20,6 +20,10 @@ describe('email', () => {
     expect(schemas.email.parse('\u00a0coach@example.com \n')).toBe('coach@example.com');
   });
 
+  it('loses the direction marks that are copied with a contact', () => {
+    expect(schemas.email.parse('\u202acoach@example.com\u202c')).toBe('coach@example.com');
+  });
+
   it.each(["o'neill+u18@club.example.org", 'zoë@münchen.example'])('accepts %s', email => {
     expect(schemas.email.parse(email)).toBe(email);
   });
@@ -58,9 +62,12 @@ describe('new password', () => {
 });
 
 describe('reset code', () => {
-  it.each(['048151', ' 048 151\n', '048-151'])('reads %j', text => {
-    expect(schemas.code.parse(text)).toBe('048151');
-  });
+  it.each(['048151', ' 048 151\n', '048-151', '048151\u200b', '０４８１５１', '٠٤٨١٥١'])(
+    'reads %j',
+    text => {
+      expect(schemas.code.parse(text)).toBe('048151');
+    },
+  );
 
   it.each(['', '48151', '4815162', '48151a'])('refuses %j', text => {
     expect(getErrorMessage(schemas.code, text)).toBe('codeInvalid');

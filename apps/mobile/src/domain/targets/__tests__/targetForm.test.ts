@@ -27,6 +27,14 @@ it.each(['', '0', '-3', 'high'])('rejects "%s"', text => {
   expect(parseTarget('height', text).error?.issues[0]?.message).toBe('not positive');
 });
 
+it.each(['1,200', '1.200'])('reads "%s" as 1200 ms', text => {
+  expect(parseTarget('ground', text).data?.value).toBe(1200);
+});
+
+it('reads "1,200" as an RSI of 1.2', () => {
+  expect(parseTarget('rsi', '1,200').data?.value).toBe(1.2);
+});
+
 it('rejects a ground time typed in seconds', () => {
   expect(parseTarget('ground', '0.25').error?.issues[0]?.message).toBe('80 to 3000');
 });

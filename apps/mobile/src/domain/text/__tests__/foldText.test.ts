@@ -7,6 +7,7 @@ describe('foldText', () => {
     ['Søren Łukasz Weiß', 'soren lukasz weiss'],
     ['İlkay Yılmaz', 'ilkay yilmaz'],
     ['O’Neill', 'oneill'],
+    ['＃１４ Ｉｔｏ', '#14 ito'],
     [' Williams-Cole, Jr. ', 'williams cole jr'],
   ])('folds %j to %j', (text, expected) => {
     expect(foldText(text)).toBe(expected);
