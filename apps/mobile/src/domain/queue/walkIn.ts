@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { foldAthleteName, type AthleteIdentity } from '@/domain/rosters/athleteName';
-import { parseAthleteLine, type LineErrorReason } from '@/domain/rosters/parseAthleteLine';
+import { parseAthleteLine } from '@/domain/rosters/parseAthleteLine';
+import type { LineErrorReason } from '@/domain/rosters/validateParsedAthlete';
 
 type WalkInError = LineErrorReason | 'alreadyQueued' | 'ambiguous';
 

@@ -1,10 +1,16 @@
-import { classifyRows, type ClassifiedRow } from './athlete-list/classifyRows';
+import { classifyRows, isLastFirstList, type ClassifiedRow } from './athlete-list/classifyRows';
 import { parseCells } from './athlete-list/columnLayout';
-import { findLineOverLimit, listLines, type PastedLine } from './athlete-list/pastedLines';
+import {
+  findLineOverLimit,
+  listLines,
+  normalizeLines,
+  type PastedLine,
+} from './athlete-list/pastedLines';
 import { splitRows } from './athlete-list/splitRows';
 import type { AthleteIdentity } from './athleteName';
-import { parseAthleteLine, type LineErrorReason, type LineResult } from './parseAthleteLine';
+import { parseAthleteLine } from './parseAthleteLine';
 import type { NameOrder } from './splitName';
+import type { LineErrorReason, LineResult } from './validateParsedAthlete';
 
 export type LineError = PastedLine & { reason: LineErrorReason | 'tooManyLines' };
 
@@ -19,10 +25,15 @@ export type AthleteList = {
   ignoredColumns: IgnoredColumn[];
 };
 
-function parseRow(row: ClassifiedRow, nameOrder: NameOrder): LineResult {
+function parseRow(
+  row: ClassifiedRow,
+  nameOrder: NameOrder,
+  isCommaInsideName: boolean,
+): LineResult {
   if (row.hasUnclosedQuote) return { reason: 'unclosedQuote' };
-  if (row.kind !== 'table')
-    return parseAthleteLine(row.cells.filter(Boolean).join(', '), nameOrder);
+  if (row.kind !== 'table') {
+    return parseAthleteLine(row.cells.filter(Boolean).join(', '), { nameOrder, isCommaInsideName });
+  }
   // An unquoted delimiter inside a cell shifts every later cell to the wrong column.
   const hasExtraCells =
     row.headerCells.length > 0 && row.cells.slice(row.headerCells.length).some(Boolean);
@@ -53,14 +64,16 @@ export function parseAthleteList(text: string, nameOrder: NameOrder = 'firstLast
   const lineOverLimit = findLineOverLimit(text);
   if (lineOverLimit) return { ...list, errors: [{ ...lineOverLimit, reason: 'tooManyLines' }] };
 
+  const rows = classifyRows(splitRows(normalizeLines(listLines(text))));
+  const isCommaInsideName = isLastFirstList(rows);
   const athleteRows: ClassifiedRow[] = [];
-  for (const row of classifyRows(splitRows(listLines(text)))) {
+  for (const row of rows) {
     const line = { lineNumber: row.lineNumber, text: row.text };
     if (row.kind === 'title') {
       list.titles.push(line);
       continue;
     }
-    const result = parseRow(row, nameOrder);
+    const result = parseRow(row, nameOrder, isCommaInsideName);
     if ('reason' in result) {
       list.errors.push({ ...line, reason: result.reason });
     } else {

@@ -35,6 +35,7 @@ export const athletes = {
     missingName: 'A name is missing.',
     unexpectedText: 'Use only a name and a bib, like Maya Okafor #14.',
     multipleNames: 'This looks like more than one name.',
+    ambiguousComma: 'What follows the comma may not be a first name.',
     nameTooLong: `A first or last name can have up to ${MAX_NAME_LENGTH} characters.`,
     bibTooLong: `A bib can have up to ${MAX_BIB_LENGTH} characters.`,
     unclosedQuote: 'A quotation mark isn’t closed.',

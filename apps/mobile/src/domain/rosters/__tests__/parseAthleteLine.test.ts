@@ -3,7 +3,7 @@ import type { NameOrder } from '../splitName';
 import { formatIdentity } from './identities';
 
 function describeLine(text: string, nameOrder?: NameOrder) {
-  const result = parseAthleteLine(text, nameOrder);
+  const result = parseAthleteLine(text, { nameOrder });
   return 'reason' in result ? result.reason : formatIdentity(result.athlete);
 }
 
@@ -21,6 +21,9 @@ describe('parseAthleteLine', () => {
     ['Sam Pitcher', 'Sam|Pitcher|'],
     ['j. smith', 'j.|smith|'],
     ['JR Smith', 'JR|Smith|'],
+    ['De La Cruz, Juan Carlos', 'Juan Carlos|De La Cruz|'],
+    ['Maria Eduarda da Silva dos Santos', 'Maria Eduarda|da Silva dos Santos|'],
+    ['Maya O.', 'Maya|O.|'],
     ['Pelé', 'Pelé||'],
     ['Neymar Jr.', 'Neymar Jr.||'],
     ['Елена Петрова', 'Елена|Петрова|'],
@@ -28,6 +31,31 @@ describe('parseAthleteLine', () => {
     ['张梅', '张梅||'],
   ])('splits the name %j', (text, expected) => {
     expect(describeLine(text)).toBe(expected);
+  });
+
+  it.each([
+    ['OKAFOR Maya', 'Maya|OKAFOR|'],
+    ['GARCÍA LÓPEZ María José', 'María José|GARCÍA LÓPEZ|'],
+    ['Ana GARCÍA LÓPEZ', 'Ana|GARCÍA LÓPEZ|'],
+  ])('takes the uppercase words of %j as the last name', (text, expected) => {
+    expect(describeLine(text)).toBe(expected);
+  });
+
+  it.each([
+    ['TJ Watt', 'TJ|Watt|'],
+    ['MARY KATE O’NEILL', 'MARY KATE|O’NEILL|'],
+    ['JOHN McDONALD', 'JOHN|McDONALD|'],
+    ['SAM REED Jr.', 'SAM|REED Jr.|'],
+  ])('keeps the uppercase first name of %j', (text, expected) => {
+    expect(describeLine(text)).toBe(expected);
+  });
+
+  it('removes a full stop that ends a sentence', () => {
+    expect(describeLine('Hana Ito.')).toBe('Hana|Ito|');
+  });
+
+  it('replaces the ligatures of a PDF with letters', () => {
+    expect(describeLine('So\ufb01a Gri\ufb03n')).toBe('Sofia|Griffin|');
   });
 
   it.each(['Sam Reed Jr.', 'Sam Reed, Jr.', 'Reed, Sam, Jr.', 'Reed Jr., Sam', 'Reed, Sam Jr.'])(
@@ -43,6 +71,7 @@ describe('parseAthleteLine', () => {
     'No. 14 Maya Okafor',
     '14 - Maya Okafor',
     '14Maya Okafor',
+    '１４ Maya Okafor',
     '14 Okafor, Maya',
     '3. #14 Maya Okafor',
     'Maya Okafor 14',
@@ -61,11 +90,13 @@ describe('parseAthleteLine', () => {
   it.each([
     '1. Maya Okafor',
     '1.Maya Okafor',
+    '１．Maya Okafor',
     '12) Maya Okafor',
     '(3) Maya Okafor',
     'a. Maya Okafor',
     'b) Maya Okafor',
     '• Maya Okafor',
+    '\uf0b7 Maya Okafor',
     '- Maya Okafor',
   ])('removes the list marker of %j', text => {
     expect(describeLine(text)).toBe('Maya|Okafor|');
@@ -86,6 +117,7 @@ describe('parseAthleteLine', () => {
     ['#14', 'missingName'],
     ['14 TBD', 'missingName'],
     ['Sam Reed QB', 'unexpectedText'],
+    ['14 OKAFOR Maya NGR', 'unexpectedText'],
     ['Sam Reed, Libero', 'unexpectedText'],
     ['Maya Okafor 72kg', 'unexpectedText'],
     ['Maya Okafor🏐', 'unexpectedText'],
@@ -96,6 +128,11 @@ describe('parseAthleteLine', () => {
     ['14 Maya Okafor 66', 'unexpectedText'],
     ['Maya Okafor, Sam Reed, Hana Ito', 'multipleNames'],
     ['Maya Okafor and Sam Reed', 'multipleNames'],
+    ['Maya Okafor Sam Reed Hana Ito', 'multipleNames'],
+    ['王芳、李明', 'multipleNames'],
+    ['Maya Okafor, Sam Reed', 'ambiguousComma'],
+    ['7 Sam Reed, Hawks', 'ambiguousComma'],
+    ['محمد علي، سارة حسن', 'ambiguousComma'],
     ['"Maya Okafor', 'unclosedQuote'],
     ['#12345678901 Maya Okafor', 'bibTooLong'],
     [`Maya ${'a'.repeat(61)}`, 'nameTooLong'],
@@ -105,6 +142,7 @@ describe('parseAthleteLine', () => {
 
   it.each([
     ['Okafor Maya', 'Maya|Okafor|'],
+    ['OKAFOR Maya', 'Maya|OKAFOR|'],
     ['O’Neill Mary Kate', 'Mary Kate|O’Neill|'],
     ['van der Berg Anouk', 'Anouk|van der Berg|'],
     ['Le Linh', 'Linh|Le|'],

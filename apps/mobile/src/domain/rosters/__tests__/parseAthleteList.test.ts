@@ -26,6 +26,41 @@ describe('a list of written names', () => {
     expect(parseIdentities(text)).toEqual(['Sam|Reed|7', 'Hana|Ito|3', 'Maya|Okafor|14']);
   });
 
+  it('reads compound last names in a list of "Last, First"', () => {
+    expect(parseIdentities('Pérez Soto, Juan\n14 García López, María José\nReed, Sam')).toEqual([
+      'Juan|Pérez Soto|',
+      'María José|García López|14',
+      'Sam|Reed|',
+    ]);
+  });
+
+  it.each([
+    ['one team', 'Maya Okafor\nSam Reed, Hawks\nHana Ito', [2]],
+    ['a repeated team', 'Maya Okafor, Hawks\nSam Reed, Hawks', [1, 2]],
+    ['a second name', 'Maya Okafor, Sam Reed,\nHana Ito, Leo Park', [1, 2]],
+  ])('reports the comma before %s', (_, text, lineNumbers) => {
+    expect(parseAthleteList(text).errors).toMatchObject(
+      lineNumbers.map(lineNumber => ({ lineNumber, reason: 'ambiguousComma' })),
+    );
+  });
+
+  it('removes the address of a mail recipient', () => {
+    expect(
+      parseIdentities('Maya Okafor <maya@example.com>,\n"Reed, Sam" <sam@example.com>;'),
+    ).toEqual(['Maya|Okafor|', 'Sam|Reed|']);
+  });
+
+  it('does not take the stray spaces of one line for columns', () => {
+    expect(parseIdentities('Mary   Kate   O’Neill\nSam Reed')).toEqual([
+      'Mary Kate|O’Neill|',
+      'Sam|Reed|',
+    ]);
+  });
+
+  it('removes the second-level bullet of a word processor list', () => {
+    expect(parseIdentities('o\tSam Reed')).toEqual(['Sam|Reed|']);
+  });
+
   it('does not take the numbers of a word processor list as bibs', () => {
     expect(parseIdentities('1.\tMaya Okafor\n2.\tSam Reed')).toEqual(['Maya|Okafor|', 'Sam|Reed|']);
   });
@@ -37,7 +72,7 @@ describe('a list of written names', () => {
   });
 
   it.each(['; ', '\t'])('reports names on one line that are separated by %j', delimiter => {
-    const text = ['Maya Okafor', 'Sam Reed', 'Hana Ito'].join(delimiter);
+    const text = ['Maya Okafor', 'Reed, Sam'].join(delimiter);
 
     expect(parseAthleteList(text).errors).toMatchObject([{ reason: 'multipleNames' }]);
   });
@@ -136,6 +171,10 @@ describe('a table without a header', () => {
     'Maya Okafor\tSetter\tF\t14\nSam Reed\tOutside hitter\tM\t7',
     '14\tQB\tMaya Okafor\n7\tWR/DB\tSam Reed',
     'Hawks\tMaya Okafor\t14\nHawks\tSam Reed\t7',
+    'Hawks\tMaya\tOkafor\t14\nHawks\tSam\tReed\t7',
+    'Maya\tA.\tOkafor\t14\nSam\tJ\tReed\t7',
+    'TRUE\tMaya Okafor\t14\nFALSE\tSam Reed\t7',
+    '14    Maya Okafor  Hawks\n7     Sam Reed     Eagles',
     '1\tMaya\tOkafor\t14\n2\tSam\tReed\t7',
     'maya@example.com\tMaya\tOkafor\t2008\t14\nsam@example.com\tSam\tReed\t2009\t7',
   ])('reads %j', text => {
@@ -156,11 +195,34 @@ describe('a table without a header', () => {
     ]);
   });
 
+  it('does not take the last name of siblings for a team', () => {
+    expect(parseIdentities('Maya\tReed\tSetter\nSam\tReed\tLibero')).toEqual([
+      'Maya|Reed|',
+      'Sam|Reed|',
+    ]);
+  });
+
   it('reads the name columns in reverse order', () => {
     expect(parseIdentities('Okafor\tMaya\nReed\tSam', 'lastFirst')).toEqual([
       'Maya|Okafor|',
       'Sam|Reed|',
     ]);
+  });
+
+  it('does not take the initials of a single row for a position', () => {
+    expect(parseIdentities('TJ\tWatt\tHawks')).toEqual(['TJ|Watt|']);
+  });
+
+  it('does not take a repeated age for the bib', () => {
+    expect(parseIdentities('Maya Okafor\t16\t14\nSam Reed\t16\t7\nHana Ito\t16\t3')).toEqual([
+      'Maya|Okafor|14',
+      'Sam|Reed|7',
+      'Hana|Ito|3',
+    ]);
+  });
+
+  it('keeps the bibs of a list that is pasted twice', () => {
+    expect(parseIdentities('Maya Okafor\t14\nSam Reed\t7\n'.repeat(2))[0]).toBe('Maya|Okafor|14');
   });
 
   it('does not take another number for an empty bib', () => {

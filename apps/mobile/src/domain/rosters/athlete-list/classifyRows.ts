@@ -1,8 +1,9 @@
 import { groupByKey } from '@/domain/history/groupByKey';
 
-import { isNameSuffix } from '../splitName';
+import { isFullName, isNameSuffix } from '../splitName';
 import type { ColumnLayout } from './columnLayout';
-import { classifyCell, inferLayouts, isFullName } from './inferLayouts';
+import { classifyCell, inferLayouts, isCategory } from './inferLayouts';
+import { isListForm } from './majority';
 import { parseHeader } from './parseHeader';
 import { isCsvRow, type PastedRow } from './splitRows';
 
@@ -72,14 +73,13 @@ function orderNameColumns(row: PastedRow, layout: ColumnLayout): ColumnLayout {
     : layout;
 }
 
-/** A lone row such as "Maya Okafor; Sam Reed; Hana Ito" lists athletes, not one athlete's columns. */
+/** A lone row such as "Maya Okafor; Sam Reed" lists athletes, not one athlete's columns. */
 function isInlineList(tableRows: [PastedRow, ...PastedRow[]]): boolean {
-  const cells = tableRows[0].cells.filter(Boolean);
-  return tableRows.length === 1 && cells.length > 2 && cells.every(isFullName);
+  return tableRows.length === 1 && tableRows[0].cells.filter(Boolean).every(isFullName);
 }
 
 function applyInferredLayouts(rows: ClassifiedRow[]): ClassifiedRow[] {
-  const isCsv = rows.filter(isCsvRow).length > Math.max(1, rows.length / 2);
+  const isCsv = isListForm(rows, isCsvRow);
   const tables = groupByKey(
     rows.filter(row => hasColumns(row, isCsv)),
     row => row.delimiter ?? '',
@@ -95,6 +95,17 @@ function applyInferredLayouts(rows: ClassifiedRow[]): ClassifiedRow[] {
       ? { ...row, kind: 'table', layout: orderNameColumns(row, layout), headerCells: [] }
       : row;
   });
+}
+
+/** Whether most written rows are "Last, First", and not two athletes or an athlete and a team. */
+export function isLastFirstList(rows: ClassifiedRow[]): boolean {
+  const cellsByRow = rows
+    .filter(row => row.kind === 'written')
+    .map(row => row.cells.filter(Boolean));
+  return (
+    isListForm(cellsByRow, cells => cells.length > 1 && !cells.every(isFullName)) &&
+    !isCategory(cellsByRow.flatMap(cells => cells[1] ?? []))
+  );
 }
 
 /** Decides how each row is read. Header rows are not returned. */

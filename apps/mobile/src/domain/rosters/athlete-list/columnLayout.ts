@@ -1,7 +1,8 @@
 import { removeBibPrefix } from '../athleteName';
-import { parseAthleteLine, validateParsedAthlete, type LineResult } from '../parseAthleteLine';
+import { parseAthleteLine } from '../parseAthleteLine';
 import { isPlaceholder } from '../placeholder';
 import { assignNames, type NameOrder } from '../splitName';
+import { validateParsedAthlete, type LineResult } from '../validateParsedAthlete';
 
 type ColumnRole = 'fullName' | 'firstName' | 'lastName' | 'bib';
 
@@ -29,7 +30,10 @@ export function parseCells(
     return validateParsedAthlete({ ...assignNames(firstName, lastName, nameOrder), bib });
   }
 
-  const result = parseAthleteLine(getCell(cells, layout.fullName), nameOrder);
+  const result = parseAthleteLine(getCell(cells, layout.fullName), {
+    nameOrder,
+    isCommaInsideName: true,
+  });
   if ('reason' in result || bib === null) return result;
   return validateParsedAthlete({ ...result.athlete, bib });
 }

@@ -1,7 +1,8 @@
-import { hasLetter } from '../parseAthleteLine';
 import { isPlaceholder } from '../placeholder';
-import { isNameParticle, isNameSuffix } from '../splitName';
+import { isFullName } from '../splitName';
+import { hasLetter } from '../validateParsedAthlete';
 import type { ColumnLayout } from './columnLayout';
+import { hasMajority } from './majority';
 
 type CellKind = 'empty' | 'bib' | 'name' | 'other';
 
@@ -10,9 +11,9 @@ type Column = { cells: string[]; kind: CellKind };
 
 // Excludes numbers that could be years of birth.
 const BIB_PATTERN = /^(?!(19|20)\d\d$)(# ?)?[A-Z]?\d{1,5}[A-Z]?$/;
-const CATEGORY_PATTERN = /^([FMX]|[Ff]emale|[Mm]ale|U\d\d?)$/;
+const CATEGORY_PATTERN = /^([FMX]|[Ff]emale|[Mm]ale|U\d\d?|TRUE|FALSE)$/;
 const EMAIL_OR_QUANTITY_PATTERN = /@|^\d/;
-const ABBREVIATION_PATTERN = /^[A-Z]{1,2}(\/[A-Z]+)*$/;
+const ABBREVIATION_PATTERN = /^[A-Z]{1,2}\.?(\/[A-Z]+)*$/;
 const MAX_CATEGORY_COUNT = 8;
 
 export function classifyCell(cell: string): CellKind {
@@ -20,15 +21,6 @@ export function classifyCell(cell: string): CellKind {
   if (CATEGORY_PATTERN.test(cell)) return 'other';
   if (BIB_PATTERN.test(cell)) return 'bib';
   return hasLetter(cell) && !EMAIL_OR_QUANTITY_PATTERN.test(cell) ? 'name' : 'other';
-}
-
-export function isFullName(cell: string): boolean {
-  const [firstWord = '', ...otherWords] = cell.split(' ').filter(word => !isNameSuffix(word));
-  return otherWords.length > 0 && (cell.includes(',') || !isNameParticle(firstWord));
-}
-
-function hasMajority<T>(values: T[], predicate: (value: T) => boolean): boolean {
-  return values.filter(predicate).length > values.length / 2;
 }
 
 function describeColumn(cells: string[]): Column {
@@ -50,42 +42,52 @@ function listColumns(rows: string[][]): Column[] {
   return cellsByColumn.map(describeColumn);
 }
 
-function listColumnIndexes(columns: Column[], kind: CellKind): number[] {
-  return columns.flatMap((column, index) => (column.kind === kind ? [index] : []));
+function isAbbreviated(cells: string[]): boolean {
+  return hasMajority(cells, cell => ABBREVIATION_PATTERN.test(cell));
 }
 
-/** Positions and teams are abbreviated ("QB"), or are a few values that repeat. */
-function isCategoryColumn({ cells }: Column): boolean {
+/** Positions, teams and ages are abbreviated ("QB"), or are a few values that repeat. */
+export function isCategory(cells: string[]): boolean {
   return (
-    hasMajority(cells, cell => ABBREVIATION_PATTERN.test(cell)) ||
-    new Set(cells).size <= Math.min(MAX_CATEGORY_COUNT, cells.length / 2)
+    isAbbreviated(cells) || new Set(cells).size <= Math.min(MAX_CATEGORY_COUNT, cells.length / 2)
   );
 }
 
-function inferNameColumns(columns: Column[]): ColumnLayout {
-  const [index = 0] = listColumnIndexes(columns, 'name');
-  const [column, nextColumn] = columns.slice(index);
+function inferNameColumns(columns: Column[], index: number): ColumnLayout {
+  const [column, nextColumn, thirdColumn] = columns.slice(index);
   if (column === undefined || nextColumn?.kind !== 'name') return { fullName: index };
-  if (isCategoryColumn(column) && hasMajority(nextColumn.cells, isFullName)) {
-    return { fullName: index + 1 };
-  }
+  const hasThirdName = thirdColumn?.kind === 'name' && !isCategory(thirdColumn.cells);
+  const hasSeveralRows = column.cells.length > 1;
+  const isNameAfter = (hasSeveralRows && hasThirdName) || hasMajority(nextColumn.cells, isFullName);
+  if (isNameAfter && isCategory(column.cells)) return inferNameColumns(columns, index + 1);
+
   // One row cannot show whether "Mary Kate" is a full name, so there the next cell decides.
-  const sampleCells =
-    column.cells.length > 1 ? column.cells : [...column.cells, ...nextColumn.cells];
-  return hasMajority(sampleCells, isFullName)
-    ? { fullName: index }
-    : { firstName: index, lastName: index + 1 };
+  const sampleCells = hasSeveralRows ? column.cells : [...column.cells, ...nextColumn.cells];
+  if (hasMajority(sampleCells, isFullName)) return { fullName: index };
+  const hasMiddleInitial = hasThirdName && isAbbreviated(nextColumn.cells);
+  return { firstName: index, lastName: index + (hasMiddleInitial ? 2 : 1) };
+}
+
+/** Ages and grades repeat, and bibs do not. Two rows are too few to tell. */
+function isBibColumn({ kind, cells }: Column): boolean {
+  return kind === 'bib' && (cells.length <= 2 || !isCategory(cells));
 }
 
 function inferBibColumn(columns: Column[]): number | undefined {
-  const [index, nextIndex] = listColumnIndexes(columns, 'bib');
+  const [index, nextIndex] = columns.flatMap((column, columnIndex) =>
+    isBibColumn(column) ? [columnIndex] : [],
+  );
   const isRowCounter =
     index === 0 && columns[0]?.cells.every((cell, rowIndex) => cell === String(rowIndex + 1));
   return isRowCounter ? (nextIndex ?? index) : index;
 }
 
 function inferLayout(columns: Column[]): ColumnLayout {
-  return { ...inferNameColumns(columns), bib: inferBibColumn(columns) };
+  const nameIndex = Math.max(
+    0,
+    columns.findIndex(column => column.kind === 'name'),
+  );
+  return { ...inferNameColumns(columns, nameIndex), bib: inferBibColumn(columns) };
 }
 
 function matchesColumns(cells: string[], columns: Column[]): boolean {
@@ -99,7 +101,9 @@ function matchesColumns(cells: string[], columns: Column[]): boolean {
  * except a row that has a number where the others have a name, or the reverse.
  */
 export function inferLayouts(rows: string[][]): ColumnLayout[] {
-  const columns = listColumns(rows);
+  // A repeated row would make every column look like a category.
+  const distinctRows = new Map(rows.map(cells => [cells.join('\t'), cells]));
+  const columns = listColumns([...distinctRows.values()]);
   const sharedLayout = inferLayout(columns);
   const comparedCellCount = (sharedLayout.fullName ?? sharedLayout.firstName ?? 0) + 2;
   return rows.map(cells =>

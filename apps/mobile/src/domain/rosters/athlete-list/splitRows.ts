@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { hasUnpairedQuote, normalizeEntry } from '../parseAthleteLine';
+import { normalizeEntry } from '../parseAthleteLine';
+import { hasUnpairedQuote } from '../validateParsedAthlete';
 import { hasContent, type PastedLine } from './pastedLines';
 
 /** In order of precedence: names and notes may contain commas, but rarely the others. */
