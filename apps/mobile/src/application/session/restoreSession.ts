@@ -9,13 +9,17 @@ import { openSavedPosition } from './savedPosition';
 import type { SessionContext } from './SessionContext';
 import { reopenSet } from './setLifecycle';
 
-/** A timed set continues with the time that was left at its last stored landing. */
+/** A timed set continues with its duration minus its stored jumps. Rests are not stored. */
 function restoreCountdown(database: LocalDatabase, set: JumpSet): Countdown | null {
   const { durationSec } = set.protocolSnapshot;
   const jumps = database.jumps.listBy('setId', set.id);
   if (durationSec === null || set.state !== 'running' || jumps.length === 0) return null;
   // Timestamps would include the time of a pause, so the measured durations are summed.
-  const elapsedMs = jumps.reduce((sum, jump) => sum + jump.airMs + (jump.groundMs ?? 0), 0);
+  // The contact before jump 1 precedes the countdown.
+  const elapsedMs = jumps.reduce(
+    (sum, { index, airMs, groundMs }) => sum + airMs + (index === 1 ? 0 : (groundMs ?? 0)),
+    0,
+  );
   return { status: 'frozen', remainingMs: Math.max(0, durationSec * 1000 - elapsedMs) };
 }
 

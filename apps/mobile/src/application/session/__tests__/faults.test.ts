@@ -92,6 +92,16 @@ describe('a relaunch', () => {
     expect(getState().countdown).toEqual({ status: 'frozen', remainingMs: 13_800 });
   });
 
+  it('does not subtract the contact before the first takeoff of a timed set', async () => {
+    const session = await startTestSession({ ...CONTINUOUS_JUMPS, id: 'hops', jumpType: 'hurdle' });
+    session.sendEvents('L0 T900 L1400');
+    session.killApp();
+
+    const { getState } = await launchApp(session.services);
+
+    expect(getState().countdown).toEqual({ status: 'frozen', remainingMs: 14_500 });
+  });
+
   it('does not reopen an ended session', async () => {
     const session = await startTestSession();
     endSession(session);
