@@ -152,6 +152,7 @@ paths:
     delete:
       operationId: deleteAccount
       summary: Delete the account with all its records and auth sessions.
+      description: Only its id and the time of the deletion are kept, for `/account/status`.
       requestBody:
         required: true
         content:
@@ -180,6 +181,30 @@ paths:
         '400': { $ref: '#/components/responses/InvalidRequest' }
         '401': { $ref: '#/components/responses/Unauthorized' }
         '403': { $ref: '#/components/responses/WrongPassword' }
+        '413': { $ref: '#/components/responses/PayloadTooLarge' }
+        '429': { $ref: '#/components/responses/RateLimited' }
+        5XX: { $ref: '#/components/responses/ServerError' }
+
+  /account/status:
+    post:
+      operationId: getAccountStatus
+      summary: Report whether an account was deleted.
+      description: >-
+        It needs no token, because a signed-out phone can still hold the account's records. An
+        unknown account gets the same answer as an existing one.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccountStatusRequest' }
+      responses:
+        '200':
+          description: The account's status.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccountStatus' }
+        '400': { $ref: '#/components/responses/InvalidRequest' }
         '413': { $ref: '#/components/responses/PayloadTooLarge' }
         '429': { $ref: '#/components/responses/RateLimited' }
         5XX: { $ref: '#/components/responses/ServerError' }
@@ -338,6 +363,12 @@ components:
         password:
           $ref: '#/components/schemas/NewPassword'
           x-oapi-codegen-extra-tags: { validate: 'min=8,max_bytes=72' }
+        previousAccountId:
+          $ref: '#/components/schemas/Id'
+          description: >-
+            The id under which the phone holds records for this email. The account gets it, unless
+            an existing or deleted account has it. This recovers an account that a restore dropped.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,id' }
     LogInRequest:
       type: object
       required: [email, password]
@@ -393,6 +424,21 @@ components:
         password:
           type: string
           x-oapi-codegen-extra-tags: { validate: required }
+    AccountStatusRequest:
+      type: object
+      required: [accountId]
+      properties:
+        accountId:
+          $ref: '#/components/schemas/Id'
+          x-oapi-codegen-extra-tags: { validate: id }
+    AccountStatus:
+      type: object
+      required: [deletedAt]
+      properties:
+        deletedAt:
+          type: [string, 'null']
+          format: date-time
+          description: Null unless `DELETE /account` deleted the account.
 
     Cursor:
       type: object

@@ -12,8 +12,11 @@ export type AuthSession = { account: Account; accessTokens: string[]; refreshTok
 
 export type AccountRegistry = {
   findAccount: (email: string) => Account | undefined;
-  createAccount: (credentials: Schemas['SignUpRequest'], id?: string) => Account;
+  createAccount: (request: Schemas['SignUpRequest']) => Account;
   deleteAccount: (account: Account) => void;
+  /** Removes the account without recording a deletion. */
+  dropAccount: (account: Account) => void;
+  getAccountStatus: (accountId: string) => Schemas['AccountStatus'];
   startAuthSession: (account: Account) => Schemas['AuthResponse'];
   findAuthSession: (accessToken: string | undefined) => AuthSession | undefined;
   rotateTokens: (refreshToken: string) => Schemas['TokenPair'] | undefined;
@@ -37,24 +40,41 @@ function issueTokens(authSession: AuthSession): Schemas['TokenPair'] {
 
 export function createAccountRegistry(): AccountRegistry {
   const accountsByEmail = new Map<string, Account>();
+  const deletionTimesById = new Map<string, string>();
   let authSessions: AuthSession[] = [];
 
   function endAuthSessions(shouldEnd: (authSession: AuthSession) => boolean): void {
     authSessions = authSessions.filter(authSession => !shouldEnd(authSession));
   }
 
+  function isUnusedId(id: string): boolean {
+    const accounts = [...accountsByEmail.values()];
+    return !deletionTimesById.has(id) && !accounts.some(({ user }) => user.id === id);
+  }
+
+  function dropAccount(account: Account): void {
+    accountsByEmail.delete(account.user.email);
+    endAuthSessions(authSession => authSession.account === account);
+  }
+
   return {
     findAccount: email => accountsByEmail.get(normalizeEmail(email)),
-    createAccount({ email, password }, id = globalThis.crypto.randomUUID()) {
+    createAccount({ email, password, previousAccountId }) {
+      const id =
+        previousAccountId && isUnusedId(previousAccountId)
+          ? previousAccountId
+          : globalThis.crypto.randomUUID();
       const user = { id, email: normalizeEmail(email), createdAt: new Date().toISOString() };
       const account = { user, password, resetCode: undefined, recordLog: createRecordLog() };
       accountsByEmail.set(user.email, account);
       return account;
     },
     deleteAccount(account) {
-      accountsByEmail.delete(account.user.email);
-      endAuthSessions(authSession => authSession.account === account);
+      dropAccount(account);
+      deletionTimesById.set(account.user.id, new Date().toISOString());
     },
+    dropAccount,
+    getAccountStatus: accountId => ({ deletedAt: deletionTimesById.get(accountId) ?? null }),
     startAuthSession(account) {
       const authSession = { account, accessTokens: [], refreshTokens: [] };
       authSessions.push(authSession);

@@ -17,6 +17,10 @@ export type MemoryServer = {
   adapter: AxiosAdapter;
   /** Creates an account with one auth session. */
   addAccount: (account: Schemas['SignUpRequest'] & { id?: string }) => Schemas['AuthResponse'];
+  /** Deletes the account, as another phone would. */
+  deleteAccount: (email: string) => void;
+  /** Removes every trace of the account, as restoring a backup from before its sign-up would. */
+  dropAccount: (email: string) => void;
   hasAccount: (email: string) => boolean;
   /** Stores changes as if another phone had pushed them. */
   pushChanges: (email: string, changes: Schemas['Change'][]) => void;
@@ -58,7 +62,9 @@ export function createMemoryServer(): MemoryServer {
       onRequest: request => requests.push(request),
     }),
     addAccount: ({ id, ...credentials }) =>
-      registry.startAuthSession(registry.createAccount(credentials, id)),
+      registry.startAuthSession(registry.createAccount({ ...credentials, previousAccountId: id })),
+    deleteAccount: email => registry.deleteAccount(getAccount(email)),
+    dropAccount: email => registry.dropAccount(getAccount(email)),
     hasAccount: email => registry.findAccount(email) !== undefined,
     pushChanges(email, changes) {
       getAccount(email).recordLog.syncRecords({ cursor: null, changes });

@@ -81,6 +81,10 @@ export function createRoutes(
         return { status: 204 };
       },
     ),
+    '/account/status': defineRoute('post', ({ accountId }: Schemas['AccountStatusRequest']) => ({
+      status: 200,
+      body: registry.getAccountStatus(accountId),
+    })),
     '/account/password': defineProtectedRoute(
       'post',
       ({ currentPassword, newPassword }: Schemas['ChangePasswordRequest'], authSession) => {

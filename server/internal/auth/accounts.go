@@ -3,15 +3,17 @@ package auth
 import (
 	"context"
 	"errors"
+	"time"
 )
 
-// SignUp creates an account and its first auth session.
-func (s *Service) SignUp(ctx context.Context, email, password string) (Login, error) {
+// SignUp creates an account and its first auth session. The account gets previousID if that is
+// unused, so that the phones of an account that a restore dropped can push its records again.
+func (s *Service) SignUp(ctx context.Context, email, password string, previousID *string) (Login, error) {
 	passwordHash, err := s.passwords.hashPassword(password)
 	if err != nil {
 		return Login{}, err
 	}
-	user, err := s.store.CreateUser(ctx, NormalizeEmail(email), passwordHash)
+	user, err := s.store.CreateUser(ctx, NormalizeEmail(email), passwordHash, previousID)
 	if err != nil {
 		return Login{}, err
 	}
@@ -39,5 +41,22 @@ func (s *Service) DeleteAccount(ctx context.Context, identity Identity, password
 	if !s.passwords.verifyPassword(identity.User.PasswordHash, password) {
 		return ErrWrongPassword
 	}
-	return s.store.DeleteUser(ctx, identity.User.ID)
+	if err := s.store.DeleteUser(ctx, identity.User.ID, s.now()); err != nil {
+		return err
+	}
+	// A restore undoes the deletion, and the operator repeats it from this line.
+	s.logger.InfoContext(ctx, "account deleted", "account_id", identity.User.ID)
+	return nil
+}
+
+// FindDeletionTime returns when DeleteAccount removed the account, or nil if it never did.
+func (s *Service) FindDeletionTime(ctx context.Context, userID string) (*time.Time, error) {
+	deletedAt, err := s.store.FindDeletionTime(ctx, userID)
+	if errors.Is(err, ErrNotFound) {
+		return nil, nil
+	}
+	if err != nil {
+		return nil, err
+	}
+	return &deletedAt, nil
 }

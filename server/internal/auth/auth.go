@@ -47,11 +47,12 @@ type Login struct {
 
 // Store persists accounts. A method returns ErrNotFound when no row meets its conditions.
 type Store interface {
-	CreateUser(ctx context.Context, email, passwordHash string) (User, error)
+	CreateUser(ctx context.Context, email, passwordHash string, previousID *string) (User, error)
 	FindUserByEmail(ctx context.Context, email string) (User, error)
 	FindUserBySession(ctx context.Context, sessionID string) (User, error)
 	ChangePassword(ctx context.Context, identity Identity, passwordHash string) error
-	DeleteUser(ctx context.Context, userID string) error
+	DeleteUser(ctx context.Context, userID string, now time.Time) error
+	FindDeletionTime(ctx context.Context, userID string) (time.Time, error)
 
 	CreateSession(ctx context.Context, user User, now, expiresAt time.Time) (sessionID string, err error)
 	RefreshSession(ctx context.Context, sessionID string, generation int64, expiresAt time.Time) error

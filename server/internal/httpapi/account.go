@@ -36,3 +36,16 @@ func (s *server) deleteAccount(w http.ResponseWriter, r *http.Request, identity 
 	w.WriteHeader(http.StatusNoContent)
 	return nil
 }
+
+func (s *server) getAccountStatus(w http.ResponseWriter, r *http.Request) error {
+	body, err := decodeBody[api.AccountStatusRequest](r)
+	if err != nil {
+		return err
+	}
+	deletedAt, err := s.auth.FindDeletionTime(r.Context(), body.AccountID)
+	if err != nil {
+		return err
+	}
+	s.writeJSON(w, http.StatusOK, api.AccountStatus{DeletedAt: deletedAt})
+	return nil
+}

@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 )
 
@@ -13,6 +14,11 @@ func (c client) postPasswordChange(currentPassword, password string) response {
 func (c client) deleteAccount(password string) response {
 	c.server.t.Helper()
 	return c.send(http.MethodDelete, "/account", object{"password": password})
+}
+
+func (s *testServer) getAccountStatus(accountID string) object {
+	s.t.Helper()
+	return decodeResponse[object](s.post("/account/status", object{"accountId": accountID}), http.StatusOK)
 }
 
 func TestChangePasswordReplacesThePassword(t *testing.T) {
@@ -63,7 +69,7 @@ func TestChangePasswordRefusesAShortPassword(t *testing.T) {
 	assertEqual(t, body.Message, "newPassword must have a length of at least 8")
 }
 
-func TestDeleteAccountRemovesEveryRow(t *testing.T) {
+func TestDeleteAccountLeavesOnlyTheRecordOfTheDeletion(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	coach := server.signUp(coachEmail)
@@ -73,7 +79,7 @@ func TestDeleteAccountRemovesEveryRow(t *testing.T) {
 
 	coach.deleteAccount(coachPassword).requireStatus(http.StatusNoContent)
 
-	assertEqual(t, server.countRowsByTable(), map[string]int{})
+	assertEqual(t, server.countRowsByTable(), map[string]int{"account_deletions": 1})
 }
 
 func TestDeleteAccountKeepsOtherAccountsRecords(t *testing.T) {
@@ -102,4 +108,48 @@ func TestDeleteAccountKeepsTheAccountAfterAWrongPassword(t *testing.T) {
 	server.signUp(coachEmail).deleteAccount("wrong password")
 
 	server.postLogin(coachEmail, coachPassword).requireStatus(http.StatusOK)
+}
+
+func TestDeleteAccountLogsTheAccountID(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+
+	coach.deleteAccount(coachPassword).requireStatus(http.StatusNoContent)
+
+	expected := `"msg":"account deleted","account_id":"` + coach.User.ID + `"`
+	if logs := server.logs.String(); !strings.Contains(logs, expected) {
+		t.Errorf("logs lack %s:\n%s", expected, logs)
+	}
+}
+
+func TestStatusOfADeletedAccountHasTheDeletionTime(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+
+	coach.deleteAccount(coachPassword).requireStatus(http.StatusNoContent)
+
+	assertEqual(t, server.getAccountStatus(coach.User.ID), object{"deletedAt": "2026-03-02T15:00:00Z"})
+}
+
+func TestStatusIgnoresTheDeletionOfAnotherAccount(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+
+	server.signUp(otherEmail).deleteAccount(coachPassword).requireStatus(http.StatusNoContent)
+
+	assertEqual(t, server.getAccountStatus(coach.User.ID), object{"deletedAt": nil})
+}
+
+func TestAccountThatARestoreDroppedIsNotReportedAsDeleted(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	restoreBackup := server.createBackup()
+	coach := server.signUp(coachEmail)
+
+	restoreBackup()
+
+	assertEqual(t, server.getAccountStatus(coach.User.ID), object{"deletedAt": nil})
 }

@@ -15,7 +15,7 @@ func (s *server) signUp(w http.ResponseWriter, r *http.Request) error {
 	if err := s.limitByEmail(w, r, body.Email); err != nil {
 		return err
 	}
-	login, err := s.auth.SignUp(r.Context(), body.Email, body.Password)
+	login, err := s.auth.SignUp(r.Context(), body.Email, body.Password, body.PreviousAccountID)
 	if err != nil {
 		return err
 	}

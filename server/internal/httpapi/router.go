@@ -79,6 +79,7 @@ func (s *server) addRoutes(router chi.Router) {
 		router.Post("/auth/logout", s.handle(s.logOut))
 		router.Post("/auth/password-reset", s.handle(s.requestPasswordReset))
 		router.Post("/auth/password-reset/confirm", s.handle(s.confirmPasswordReset))
+		router.Post("/account/status", s.handle(s.getAccountStatus))
 		router.Post("/account/password", s.handleAuthenticated(s.changePassword))
 		router.Delete("/account", s.handleAuthenticated(s.deleteAccount))
 	})

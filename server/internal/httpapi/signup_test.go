@@ -4,7 +4,19 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+
+	"airmark/server/internal/api"
 )
+
+func (s *testServer) postSignUpWithID(email, previousAccountID string) response {
+	s.t.Helper()
+	return s.post("/auth/signup", object{"email": email, "password": coachPassword, "previousAccountId": previousAccountID})
+}
+
+func (r response) getCreatedAccountID() string {
+	r.t.Helper()
+	return decodeResponse[api.AuthResponse](r, http.StatusCreated).User.ID
+}
 
 func TestSignUpReturnsAWorkingAccessToken(t *testing.T) {
 	t.Parallel()
@@ -60,4 +72,45 @@ func TestSignUpAcceptsAPasswordOf8Characters(t *testing.T) {
 	result := startServer(t).post("/auth/signup", object{"email": coachEmail, "password": "12345678"})
 
 	result.requireStatus(http.StatusCreated)
+}
+
+func TestSignUpReusesAnUnusedPreviousID(t *testing.T) {
+	t.Parallel()
+
+	accountID := startServer(t).postSignUpWithID(coachEmail, lowUUID).getCreatedAccountID()
+
+	assertEqual(t, accountID, lowUUID)
+}
+
+func TestSignUpIgnoresThePreviousIDOfAnExistingAccount(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+
+	accountID := server.postSignUpWithID(otherEmail, coach.User.ID).getCreatedAccountID()
+
+	if accountID == coach.User.ID {
+		t.Errorf("account id = %s, expected a new one", accountID)
+	}
+}
+
+func TestSignUpIgnoresThePreviousIDOfADeletedAccount(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+	coach.deleteAccount(coachPassword).requireStatus(http.StatusNoContent)
+
+	accountID := server.postSignUpWithID(coachEmail, coach.User.ID).getCreatedAccountID()
+
+	if accountID == coach.User.ID {
+		t.Errorf("account id = %s, expected a new one", accountID)
+	}
+}
+
+func TestSignUpRefusesAMalformedPreviousID(t *testing.T) {
+	t.Parallel()
+
+	body := startServer(t).postSignUpWithID(coachEmail, "42").requireError(http.StatusBadRequest, "invalid_request")
+
+	assertEqual(t, body.Message, "previousAccountId must be a lowercase UUID")
 }

@@ -24,7 +24,7 @@ func openStoreWithUser(t *testing.T, databaseURL string) (*Store, auth.User) {
 	store, err := Open(t.Context(), databaseURL, 2)
 	requireNoError(t, err)
 	t.Cleanup(store.Close)
-	user, err := store.CreateUser(t.Context(), "coach@example.com", "first hash")
+	user, err := store.CreateUser(t.Context(), "coach@example.com", "first hash", nil)
 	requireNoError(t, err)
 	return store, user
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 
@@ -12,13 +13,20 @@ import (
 
 const userColumns = "users.id, users.email, users.password_hash, users.created_at"
 
-// CreateUser inserts an account, or returns auth.ErrEmailTaken.
-func (s *Store) CreateUser(ctx context.Context, email, passwordHash string) (auth.User, error) {
+// CreateUser inserts an account, or returns auth.ErrEmailTaken. Its id is random if previousID is
+// nil, or belongs to an existing or deleted account.
+func (s *Store) CreateUser(ctx context.Context, email, passwordHash string, previousID *string) (auth.User, error) {
 	user, err := scanUser(s.pool.QueryRow(ctx, `
-		INSERT INTO users (email, password_hash) VALUES ($1, $2)
-		ON CONFLICT (email) DO NOTHING
+		WITH unused AS (
+			SELECT $3::uuid AS id
+			WHERE NOT EXISTS (SELECT FROM users WHERE id = $3)
+				AND NOT EXISTS (SELECT FROM account_deletions WHERE user_id = $3)
+		)
+		INSERT INTO users (id, email, password_hash)
+		VALUES (coalesce((SELECT id FROM unused), gen_random_uuid()), $1, $2)
+		ON CONFLICT DO NOTHING
 		RETURNING `+userColumns,
-		email, passwordHash))
+		email, passwordHash, previousID))
 	if errors.Is(err, pgx.ErrNoRows) {
 		return auth.User{}, auth.ErrEmailTaken
 	}
@@ -40,10 +48,21 @@ func (s *Store) ChangePassword(ctx context.Context, identity auth.Identity, pass
 	return wrapAuthError("change password", err)
 }
 
-// DeleteUser deletes the account. Its foreign keys delete every row that belongs to it.
-func (s *Store) DeleteUser(ctx context.Context, userID string) error {
-	_, err := s.pool.Exec(ctx, `DELETE FROM users WHERE id = $1`, userID)
+// DeleteUser deletes the account and records when. Its foreign keys delete every row that belongs
+// to it.
+func (s *Store) DeleteUser(ctx context.Context, userID string, now time.Time) error {
+	_, err := s.pool.Exec(ctx, `
+		WITH deleted AS (DELETE FROM users WHERE id = $1 RETURNING id)
+		INSERT INTO account_deletions (user_id, deleted_at) SELECT id, $2 FROM deleted`,
+		userID, now)
 	return wrapAuthError("delete user", err)
+}
+
+// FindDeletionTime returns the time, in UTC, that DeleteUser recorded for the account.
+func (s *Store) FindDeletionTime(ctx context.Context, userID string) (time.Time, error) {
+	var deletedAt time.Time
+	err := s.pool.QueryRow(ctx, `SELECT deleted_at FROM account_deletions WHERE user_id = $1`, userID).Scan(&deletedAt)
+	return deletedAt.UTC(), wrapAuthError("select account deletion", err)
 }
 
 func replacePassword(ctx context.Context, tx pgx.Tx, user auth.User, passwordHash string, keptSessionID *string) error {
