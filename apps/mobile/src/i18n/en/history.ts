@@ -74,9 +74,9 @@ export const history = {
     delete: 'Delete session',
     deleteTitle: 'Delete this session?',
     deleteMessage_one:
-      'Its {{count, number}} jump will be removed from bests, charts and exports on all your devices. This can’t be undone.',
+      'Its {{count, number}} jump will be removed from bests, charts and exports on all your phones. This can’t be undone.',
     deleteMessage_other:
-      'Its {{count, number}} jumps will be removed from bests, charts and exports on all your devices. This can’t be undone.',
+      'Its {{count, number}} jumps will be removed from bests, charts and exports on all your phones. This can’t be undone.',
     deleted: 'Session deleted',
     openTitle: 'This session is still running',
     openMessage: 'You can delete it once you have ended it.',
@@ -98,7 +98,7 @@ export const history = {
     deleteJumpLabel: 'Delete jump {{index}}',
     deleteJumpTitle: 'Delete jump {{index}}?',
     deleteJumpMessage:
-      'This {{height}} jump will be removed from bests, rankings, charts and exports on all your devices.',
+      'This {{height}} jump will be removed from bests, rankings, charts and exports on all your phones.',
   },
   moveSet: {
     action: 'Move set to another athlete',
