@@ -7,13 +7,16 @@ export function resetSessionState({ store }: SessionContext): void {
   store.setState(store.getInitialState());
 }
 
+export function markSessionEnded({ database, services }: SessionContext, sessionId: string): void {
+  const endedAt = new Date(services.clock.now()).toISOString();
+  database.sessions.update(sessionId, { state: 'ended', endedAt });
+}
+
 export function endSession(context: SessionContext): void {
-  const { database, services, store } = context;
-  const { currentSet } = store.getState();
+  const { currentSet } = context.store.getState();
   if (!currentSet) return;
   closeSet(context, currentSet);
-  const endedAt = new Date(services.clock.now()).toISOString();
-  database.sessions.update(currentSet.sessionId, { state: 'ended', endedAt });
+  markSessionEnded(context, currentSet.sessionId);
   resetSessionState(context);
 }
 

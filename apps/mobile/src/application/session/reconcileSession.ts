@@ -1,21 +1,17 @@
 import type { CurrentSet } from '@/stores/liveSessionStore';
 
 import { attemptWrite } from './attemptWrite';
-import { resetSessionState } from './endSession';
+import { markSessionEnded, resetSessionState } from './endSession';
 import { findAdjacentAthlete } from './queueOperations';
 import type { SessionContext } from './SessionContext';
 import { buildNextSet, completeSet, getSetOwnerId, openSet, savePosition } from './setLifecycle';
 
 function skipDeletedAthlete(context: SessionContext, currentSet: CurrentSet): void {
-  const { database, services, store } = context;
+  const { database, store } = context;
   const nextAthlete = findAdjacentAthlete(database, currentSet, 1);
   if (!nextAthlete) {
     resetSessionState(context);
-    const patch = {
-      state: 'ended',
-      endedAt: new Date(services.clock.now()).toISOString(),
-    } as const;
-    attemptWrite(context, () => database.sessions.update(currentSet.sessionId, patch));
+    attemptWrite(context, () => markSessionEnded(context, currentSet.sessionId));
     return;
   }
   const nextSet = buildNextSet(context, { ...currentSet, athleteId: nextAthlete.id });

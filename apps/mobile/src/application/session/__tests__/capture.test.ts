@@ -100,6 +100,13 @@ describe('a faulty signal', () => {
     session.sendEvents('L800');
 
     expect(session.listJumps()).toEqual([]);
+  });
+
+  it('reports a malformed notification', async () => {
+    const session = await startTestSession();
+
+    session.services.mat.emitMalformedNotification();
+
     expect(session.getState().notice).toEqual({ kind: 'signalError' });
   });
 

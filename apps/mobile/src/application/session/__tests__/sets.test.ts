@@ -100,13 +100,21 @@ describe('the queue', () => {
 });
 
 describe('Redo', () => {
-  it('discards the set and stays on the athlete', async () => {
+  it('discards the set', async () => {
     const session = await startTestSession();
     session.sendEvents(THREE_JUMPS);
 
     redoSet(session);
 
     expect(session.listSets()).toMatchObject([{ state: 'discarded' }]);
+  });
+
+  it('starts a new set for the same athlete', async () => {
+    const session = await startTestSession();
+    session.sendEvents(THREE_JUMPS);
+
+    redoSet(session);
+
     expect(session.getState()).toMatchObject({
       isSetComplete: false,
       currentSet: { athleteId: MAYA.id },
