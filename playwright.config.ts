@@ -1,14 +1,16 @@
 import { defineConfig } from '@playwright/test';
 
 import { BROWSER_LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './e2e/support/browser';
+import type { TestOptions } from './e2e/support/fixtures';
 
-const SCREENSHOT_VIEWPORTS = {
-  'small-phone': { width: 320, height: 568 },
-  phone: PHONE_CONTEXT_OPTIONS.viewport,
-  tablet: { width: 1180, height: 820 },
+const SCREENSHOT_DEVICES = {
+  'small-phone': { viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 },
+  phone: { deviceScaleFactor: 2 },
+  'large-text': { deviceScaleFactor: 2, hasLargeText: true },
+  tablet: { viewport: { width: 1180, height: 820 } },
 };
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: '.artifacts/playwright',
   fullyParallel: true,
@@ -25,10 +27,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    ...Object.entries(SCREENSHOT_VIEWPORTS).map(([name, viewport]) => ({
+    ...Object.entries(SCREENSHOT_DEVICES).map(([name, device]) => ({
       name,
       testDir: 'e2e/screenshots',
-      use: { viewport, deviceScaleFactor: name === 'tablet' ? 1 : 2 },
+      use: device,
     })),
   ],
 });

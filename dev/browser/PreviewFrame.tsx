@@ -38,7 +38,7 @@ export function PreviewFrame({ simulator }: PreviewFrameProps): ReactElement {
       >
         <iframe
           title="Airmark"
-          src="/?framed"
+          src={`/?framed&${window.location.search.slice(1)}`}
           style={{ ...deviceSize, flexShrink: 0, border: 0, scale, transformOrigin: 'top left' }}
         />
       </View>

@@ -9,22 +9,26 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { emulateFontScale } from './emulateFontScale';
 import { PreviewFrame } from './PreviewFrame';
 import { createPreviewServices } from './previewServices';
 
 const MIN_FRAMED_WINDOW_WIDTH = 820;
 const MAT_CONNECT_DELAY_MS = 700;
+const LARGE_FONT_SCALE = 2;
+
+const parameters = new URLSearchParams(window.location.search);
 
 async function launchApp(services: FakeServices, simulator?: Simulator): Promise<void> {
   blockOfflineRequests(services.connectivity);
   // Skia's modules use CanvasKit as they load, so the app is imported afterwards.
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
   const { PreviewApp } = await import('./PreviewApp');
+  if (parameters.has('largeText')) await emulateFontScale(LARGE_FONT_SCALE);
   registerRootComponent(() => createElement(PreviewApp, { services, simulator }));
 }
 
 async function startPreview(): Promise<void> {
-  const parameters = new URLSearchParams(window.location.search);
   if (parameters.has('framed')) return launchApp(window.parent.airmarkPreview.services);
 
   const services = await createPreviewServices(!parameters.has('memoryStorage'));

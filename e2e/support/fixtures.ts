@@ -14,6 +14,11 @@ async function collectConsoleProblems(context: BrowserContext, problems: string[
   });
 }
 
+export type TestOptions = {
+  /** Opens the preview with its `largeText` parameter. */
+  hasLargeText: boolean;
+};
+
 type Fixtures = {
   /** Fails the test if the app logs an error or a warning. */
   consoleProblems: string[];
@@ -21,7 +26,14 @@ type Fixtures = {
   secondPage: Page;
 };
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures & TestOptions>({
+  hasLargeText: [false, { option: true }],
+  page: async ({ page, hasLargeText }, runTest) => {
+    if (hasLargeText) {
+      await page.addInitScript(() => history.replaceState(null, '', `${location.href}&largeText`));
+    }
+    await runTest(page);
+  },
   consoleProblems: [
     async ({ context }, runTest) => {
       const problems: string[] = [];
