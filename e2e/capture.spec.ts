@@ -8,6 +8,7 @@ import { openApp, relaunchApp } from './support/openApp';
 import {
   endSession,
   getJumpRows,
+  pressSessionButton,
   sendEvents,
   sendJumps,
   startSession,
@@ -87,7 +88,7 @@ test('8. Athlete cycling', async ({ page }) => {
 
   for (let position = 1; position <= 60; position += 1) {
     await expect(page.getByText(`Athlete ${position} of 60`)).toBeVisible();
-    await pressButton(page, /^Next: /);
+    await pressSessionButton(page, /^Next: /);
   }
 
   await expect(page.getByText('Athlete 1 of 60')).toBeVisible();
@@ -111,10 +112,19 @@ test('9. Protocol switch', async ({ page }) => {
   await expect(page.getByRole('button', { name: /Maya Okafor/ })).toContainText('33.2 cm');
 });
 
+test('a double tap on Next advances one athlete', async ({ page }) => {
+  await openApp(page, { records: buildSquad() });
+  await startSession(page);
+
+  await page.getByRole('button', { name: /^Next: / }).dblclick();
+
+  await expect(page.getByText('Athlete 2 of 3')).toBeVisible();
+});
+
 test('a reload mid-set reopens paused on the same athlete and jumps', async ({ page }) => {
   await openApp(page, { records: buildSquad(), isPersistent: true });
   await startSession(page);
-  await pressButton(page, 'Next: Elena Petrov');
+  await pressSessionButton(page, 'Next: Elena Petrov');
   await sendJumps(page, [500, 520]);
   await expect(getJumpRows(page)).toHaveCount(2);
 

@@ -9,7 +9,13 @@ import { REPEATED_JUMPS } from '@/domain/protocols/defaultProtocols';
 import { expect, test } from './support/fixtures';
 import { pressButton, pressControl } from './support/interactions';
 import { openApp } from './support/openApp';
-import { endSession, sendJumps, startSession, swipeJump } from './support/sessionSteps';
+import {
+  endSession,
+  pressSessionButton,
+  sendJumps,
+  startSession,
+  swipeJump,
+} from './support/sessionSteps';
 import { shareCsv } from './support/shareCsv';
 
 const roster = buildRoster();
@@ -29,7 +35,7 @@ test('a set’s numbers agree on every screen and in the CSV', async ({ page }) 
   await startSession(page, { protocol: REPEATED_JUMPS });
   // The two highest jumps do not count: jump 1 is excluded and jump 3 is deleted.
   await sendJumps(page, [600, 500, 580, 540, 520, 460, 440, 420], { contactMs: 200 });
-  await pressButton(page, 'End set');
+  await pressSessionButton(page, 'End set');
   await swipeJump(page, 3);
 
   await test.step('Set Summary', async () => {
@@ -37,7 +43,7 @@ test('a set’s numbers agree on every screen and in the CSV', async ({ page }) 
     await expectStatistics(page, setStatistics);
   });
   await test.step('Session Detail', async () => {
-    await pressButton(page, /^Next/);
+    await pressSessionButton(page, /^Next/);
     await endSession(page);
     await expectStatistics(page, ['Team mean: 1.42']);
     await pressButton(page, 'Rank 1, Maya Okafor, 1.79');

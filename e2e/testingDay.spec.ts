@@ -17,6 +17,7 @@ import {
   completeSetup,
   endSession,
   getJumpRows,
+  pressSessionButton,
   sendJumps,
   sendScript,
   startSession,
@@ -86,7 +87,7 @@ test('squad session', async ({ page }) => {
     await sendScript(page, script.slice(0, tapIndex));
     await expect(page.getByText('Set complete')).toBeVisible();
     expect(await page.getByRole('alert').allTextContents()).toEqual([]);
-    await pressButton(page, /^Next: /);
+    await pressSessionButton(page, /^Next: /);
     await sendScript(page, script.slice(tapIndex));
     expectedJumps.push(...listAirTimesMs(script).map(airMs => `${lastName}: ${airMs}`));
   }
@@ -103,7 +104,7 @@ test('walk-in', async ({ page }) => {
   await pressButton(page, 'More actions');
   await pressButton(page, 'Move set to another athlete');
   await pressButton(page, /Tess Whitford/);
-  await pressButton(page, 'Next: Maya Okafor');
+  await pressSessionButton(page, 'Next: Maya Okafor');
   await sendJumps(page, [500]);
   await expect(page.getByText('Set complete')).toBeVisible();
 

@@ -6,6 +6,7 @@ type Name = string | RegExp;
 // Long enough for a sheet to open, a search to debounce and a deferred query to finish.
 const SETTLE_DURATION_MS = 400;
 const SETTLE_STEP_COUNT = 4;
+const RAPID_TAP_INTERVAL_MS = 150;
 
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -40,6 +41,15 @@ export async function doubleTapButton(name: Name): Promise<void> {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+}
+
+/** Presses each control with the interval of a double tap, so that React renders in between. */
+export async function pressRapidly(role: Role, names: readonly Name[]): Promise<void> {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole(role, { name }));
+    await advanceTime(RAPID_TAP_INTERVAL_MS);
+  }
+  await waitForUpdates();
 }
 
 export async function typeText(label: Name, text: string): Promise<void> {

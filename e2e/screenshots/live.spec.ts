@@ -14,7 +14,13 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setOnline } from '../support/interactions';
 import { getSetting, openApp } from '../support/openApp';
-import { sendJumps, startSession, swipeJump, switchProtocol } from '../support/sessionSteps';
+import {
+  pressSessionButton,
+  sendJumps,
+  startSession,
+  swipeJump,
+  switchProtocol,
+} from '../support/sessionSteps';
 
 const SEASON = generateDemoSeason(new Date());
 const ROSTER_NAME = 'Varsity Volleyball';
@@ -23,7 +29,7 @@ const REBOUND_AIR_TIMES_MS = [556, 536, 545, 552, 548, 541, 535, 528, 512, 505];
 async function testAthletes(page: Page, bestAirTimesMs: number[]) {
   for (const airMs of bestAirTimesMs) {
     await sendJumps(page, [airMs - 12, airMs, airMs - 6]);
-    await pressButton(page, /^Next/);
+    await pressSessionButton(page, /^Next/);
   }
 }
 
@@ -69,7 +75,7 @@ test('doubtful contacts', async ({ page }) => {
   await captureScreen(page, 'live-unconfirmed');
   await sendJumps(page, [500]);
   await captureScreen(page, 'live-summary-single');
-  await pressButton(page, /^Next/);
+  await pressSessionButton(page, /^Next/);
   await sendJumps(page, [50]);
   await captureScreen(page, 'live-invalid-contact');
 });

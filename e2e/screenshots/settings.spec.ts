@@ -10,7 +10,7 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setOnline } from '../support/interactions';
 import { createCredentials, openApp, relaunchApp } from '../support/openApp';
-import { startSession } from '../support/sessionSteps';
+import { pressSessionButton, startSession } from '../support/sessionSteps';
 
 async function captureOnText(page: Page, text: string | RegExp, name: string) {
   await page.getByText(text).waitFor();
@@ -128,7 +128,7 @@ test('a refused refresh during a session', async ({ page }) => {
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'settings-sign-out-open-session');
 
-  await pressButton(page, 'Go to session');
+  await pressSessionButton(page, 'Go to session');
   await pressButton(page, 'End or leave session');
   await pressButton(page, 'End session');
   await captureOnText(page, 'You were signed out', 'sign-in-expired');

@@ -8,11 +8,22 @@ import type { Protocol } from '@/domain/protocols/protocol';
 import { pressButton } from './interactions';
 
 const SWIPE_DISTANCE = 160;
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 const matTimeMsByPage = new WeakMap<Page, number>();
 
 export async function waitForSheetsToClose(page: Page): Promise<void> {
   await page.getByRole('dialog').last().waitFor({ state: 'hidden' });
+}
+
+/** Until it resolves, Live Session takes another press for the second tap of a double tap. */
+export async function waitForDoubleTapInterval(page: Page): Promise<void> {
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+}
+
+export async function pressSessionButton(page: Page, name: string | RegExp): Promise<void> {
+  await pressButton(page, name);
+  await waitForDoubleTapInterval(page);
 }
 
 async function pickOption(page: Page, name: string): Promise<void> {
@@ -47,6 +58,7 @@ export async function completeSetup(
   }
   await pressButton(page, /^Start with/);
   await page.getByRole('button', { name: 'End set' }).waitFor();
+  await waitForDoubleTapInterval(page);
 }
 
 /** Goes from a Home tab to Live Session. The mat must be connected. */

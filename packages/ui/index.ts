@@ -1,5 +1,6 @@
 export { Button, IconButton } from './controls/Button';
 export { Chip } from './controls/Chip';
+export { DoubleTapGuard } from './controls/DoubleTapGuard';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { Badge } from './display/Badge';
 export { BrandMark } from './display/BrandMark';

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Spinner } from '../feedback/Spinner';
 import { createVariants } from '../theme/variants';
+import { TapHandlerContext } from './DoubleTapGuard';
 
 const CONTENT_COLORS = {
   primary: 'accent-foreground',
@@ -50,6 +51,8 @@ type ButtonProps = {
   isIconOnly?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Accepts three or more rapid taps inside a `DoubleTapGuard`. */
+  isRepeatable?: boolean;
   accessibilityLabel?: string;
   numberOfLines?: number;
   className?: string;
@@ -65,10 +68,12 @@ export function Button({
   isIconOnly = false,
   isDisabled = false,
   isLoading = false,
+  isRepeatable = false,
   accessibilityLabel = label,
   numberOfLines = 2,
   className,
 }: ButtonProps): ReactElement {
+  const handleTap = use(TapHandlerContext);
   const color = CONTENT_COLORS[variant];
   const iconSize = isIconOnly ? 21 : 18;
   return (
@@ -77,7 +82,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={() => handleTap(onPress, isRepeatable)}
       className={getButtonClassName({ variant, size, isIconOnly, isDisabled, className })}
     >
       {isLoading && <Spinner color={color} />}

@@ -2,7 +2,7 @@ import { Button, showToast } from '@airmark/ui';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,10 +13,7 @@ import { useNextAthlete } from '@/features/live-session/queue/useNextAthlete';
 import { useLiveLayout } from '@/features/live-session/useLiveLayout';
 import { useAccount } from '@/hooks/useAccount';
 import { useSave } from '@/hooks/useSave';
-import { useServices } from '@/hooks/useServices';
 import type { CurrentSet } from '@/stores/liveSessionStore';
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 type AthleteControlsProps = {
   currentSet: CurrentSet;
@@ -30,16 +27,13 @@ export const AthleteControls = memo(function AthleteControls({
   isSetComplete,
 }: AthleteControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const { liveSession } = useAccount();
   const { isNarrow } = useLiveLayout();
   const save = useSave();
   const nextAthlete = useNextAthlete(currentSet);
-  const redoneAtMsRef = useRef(0);
 
   function redoWithUndo(): void {
     const discardedSet = redoSet(liveSession);
-    redoneAtMsRef.current = clock.now();
     if (!discardedSet) return;
     showToast({
       id: 'setDiscarded',
@@ -49,12 +43,6 @@ export const AthleteControls = memo(function AthleteControls({
         onPress: () => save(() => undoRedoSet(liveSession, discardedSet)),
       },
     });
-  }
-
-  function changeAthlete(selectAthlete: typeof selectNextAthlete): void {
-    // Previous and Next move to where Redo was, so the second tap of a double tap lands on them.
-    const isSecondTap = Math.abs(clock.now() - redoneAtMsRef.current) < DOUBLE_TAP_INTERVAL_MS;
-    if (!isSecondTap) save(() => selectAthlete(liveSession));
   }
 
   return (
@@ -72,7 +60,8 @@ export const AthleteControls = memo(function AthleteControls({
           isIconOnly
           icon={ChevronLeft}
           label={t('live.controls.previous')}
-          onPress={() => changeAthlete(selectPreviousAthlete)}
+          isRepeatable
+          onPress={() => save(() => selectPreviousAthlete(liveSession))}
         />
       )}
       <Button
@@ -83,7 +72,8 @@ export const AthleteControls = memo(function AthleteControls({
             ? t('live.controls.next', { name: formatAthleteName(nextAthlete) })
             : t('live.controls.nextSet')
         }
-        onPress={() => changeAthlete(selectNextAthlete)}
+        isRepeatable
+        onPress={() => save(() => selectNextAthlete(liveSession))}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '@airmark/ui';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 
 import { useCaptureNotices } from '@/features/live-session/useCaptureNotices';
@@ -19,13 +20,15 @@ export const LiveSet = memo(function LiveSet({ onEndSession }: LiveSetProps): Re
 
   return (
     <>
-      <LiveFrame
-        topBar={<SessionTopBar openOverlay={setOverlay} />}
-        header={<HeaderSection openOverlay={setOverlay} />}
-        panel={<PanelSection />}
-        lists={<ListsSection openOverlay={setOverlay} />}
-        controls={<ControlsSection openOverlay={setOverlay} />}
-      />
+      <DoubleTapGuard>
+        <LiveFrame
+          topBar={<SessionTopBar openOverlay={setOverlay} />}
+          header={<HeaderSection openOverlay={setOverlay} />}
+          panel={<PanelSection />}
+          lists={<ListsSection openOverlay={setOverlay} />}
+          controls={<ControlsSection openOverlay={setOverlay} />}
+        />
+      </DoubleTapGuard>
       {overlay && (
         <LiveOverlay
           overlay={overlay}
