@@ -25,6 +25,8 @@ export type MatState = {
   /** The mat that `status` describes. Null while `disconnected`. */
   mat: MatIdentity | null;
   preferredMat: PreferredMat | null;
+  /** True if `preferredMat` could not be stored, and therefore lasts only until the app closes. */
+  isPreferredMatUnsaved: boolean;
   /** Null unless the connected mat reports it. */
   batteryPercent: number | null;
   /** When the retries end, on the scale of `Clock.now`. Null unless `reconnecting`. */
@@ -43,6 +45,7 @@ export function createMatStore(preferredMat: PreferredMat | null): MatStore {
     status: 'disconnected',
     mat: null,
     preferredMat,
+    isPreferredMatUnsaved: false,
     batteryPercent: null,
     reconnectDeadlineMs: null,
     bluetoothState: 'unknown',

@@ -41,11 +41,12 @@ export function createMatConnection({
 
   function savePreferredMat(mat: ConnectedMat): void {
     const preferredMat = { ...mat, lastConnectedAt: new Date(clock.now()).toISOString() };
-    store.setState({ preferredMat });
+    store.setState({ preferredMat, isPreferredMatUnsaved: false });
     try {
       storedMat.set(preferredMat);
     } catch {
       // Full storage must not break a working link. The next connection repeats the write.
+      store.setState({ isPreferredMatUnsaved: storedMat.get()?.id !== mat.id });
     }
   }
 
@@ -116,7 +117,7 @@ export function createMatConnection({
     },
     forgetMat() {
       storedMat.clear();
-      store.setState({ preferredMat: null });
+      store.setState({ preferredMat: null, isPreferredMatUnsaved: false });
       connector.disconnect();
     },
     stop() {

@@ -26,6 +26,7 @@ export const mat = {
     openSettings: 'Open settings',
     searchAgain: 'Search again',
     notNow: 'Not now',
+    notRemembered: 'This phone is full, so Airmark can’t remember this mat for next time.',
     battery: 'Battery {{batteryPercent}}%',
     signal: {
       strong: 'Strong signal',

@@ -1,9 +1,10 @@
-import { Banner, Button, Screen, ScreenScrollView } from '@airmark/ui';
+import { Banner, Button, Screen, ScreenScrollView, showToast } from '@airmark/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { NavigationBar } from '@/components/NavigationBar';
+import { useMatState } from '@/hooks/useMatState';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
 import { NearbyMats } from './components/NearbyMats';
@@ -29,6 +30,7 @@ export function MatPairingScreen({ navigation, route }: ScreenProps<'MatPairing'
   const { t } = useTranslation();
   const { continuesToSetup, protocolId } = route.params ?? {};
   const phase = usePairing();
+  const isMatUnsaved = useMatState(state => state.isPreferredMatUnsaved);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const { height, fontScale } = useWindowDimensions();
   const hasList = PHASES_WITH_LIST.includes(phase);
@@ -36,9 +38,12 @@ export function MatPairingScreen({ navigation, route }: ScreenProps<'MatPairing'
 
   useEffect(() => {
     if (continuesToSetup && phase === 'connected') {
+      if (isMatUnsaved) {
+        showToast({ id: 'matUnsaved', tone: 'warning', message: t('mat.pairing.notRemembered') });
+      }
       navigation.popTo('SessionSetup', protocolId ? { protocolId } : undefined, { merge: true });
     }
-  }, [continuesToSetup, navigation, phase, protocolId]);
+  }, [continuesToSetup, isMatUnsaved, navigation, phase, protocolId, t]);
 
   function leaveScreen(): void {
     if (navigation.isFocused()) navigation.goBack();

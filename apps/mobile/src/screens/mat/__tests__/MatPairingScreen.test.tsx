@@ -127,6 +127,39 @@ describe('scanning', () => {
   });
 });
 
+describe('with full storage', () => {
+  const NOT_REMEMBERED_TEXT = /can’t remember this mat/;
+
+  it('says that the connected mat is not remembered', async () => {
+    const { storage } = await openPairing();
+    storage.failWrites();
+
+    await pressButton(/Gym mat/);
+
+    expect(screen.getByText(NOT_REMEMBERED_TEXT)).toBeOnTheScreen();
+  });
+
+  it('also says so when Pairing continues to Session Setup', async () => {
+    const { services } = await renderApp({ isMatPaired: false });
+    await pressButton('Start session');
+    services.storage.failWrites();
+
+    await pressButton(/Gym mat/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(NOT_REMEMBERED_TEXT);
+  });
+
+  it('does not warn about a mat that was stored earlier', async () => {
+    const { services, relaunch } = await renderApp();
+    services.storage.failWrites();
+    await relaunch();
+
+    await pressButton(/^Mat:/);
+
+    expect(screen.getByText('Next time, Airmark connects by itself.')).toBeOnTheScreen();
+  });
+});
+
 describe('connecting', () => {
   it('shows the attempt', async () => {
     await openPairing(mat => mat.setConnectDelayMs(5000));

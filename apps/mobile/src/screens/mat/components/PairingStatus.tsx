@@ -38,6 +38,7 @@ type PairingStatusProps = { phase: PairingPhase; isCompact: boolean };
 export function PairingStatus({ phase, isCompact }: PairingStatusProps): ReactElement {
   const { t } = useTranslation();
   const name = useMatState(state => state.mat?.name) ?? t('mat.unnamed');
+  const isMatUnsaved = useMatState(state => state.isPreferredMatUnsaved);
   const title = t(`mat.phases.${phase}.title`, { name });
   useAnnouncement(title);
 
@@ -46,7 +47,11 @@ export function PairingStatus({ phase, isCompact }: PairingStatusProps): ReactEl
       {...APPEARANCE_BY_PHASE[phase]}
       isCompact={isCompact}
       title={title}
-      message={t(`mat.phases.${phase}.message`)}
+      message={
+        phase === 'connected' && isMatUnsaved
+          ? t('mat.pairing.notRemembered')
+          : t(`mat.phases.${phase}.message`)
+      }
     >
       {phase === 'connected' && <ContactCheck />}
     </StatusView>
