@@ -3,13 +3,14 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Account } from '@/application/account/Account';
 import { openAccount, type AccountDependencies } from '@/application/account/openAccount';
 import { UnsupportedFormatError } from '@/data/local/formatVersion';
-import { deleteLocalDatabase, type LocalDatabase } from '@/data/local/localDatabase';
+import type { LocalDatabase } from '@/data/local/localDatabase';
 import { createAuthApi, type AuthApi, type AuthResponse } from '@/data/remote/authApi';
 import type { Schemas } from '@/data/remote/Schemas';
 import type { CsvSharing } from '@/platform/sharing/CsvSharing';
 import { createAuthStore, type AuthState } from '@/stores/authStore';
 
 import { openCachedUser, persistAuthResponse, revokeTokens } from './persistedAuth';
+import { findStoredAccountId, removeDeletedAccounts, removeStoredAccount } from './storedAccounts';
 
 /** Decides which account is open. At most one is, and it outlives the React tree that shows it. */
 export type AuthController = {
@@ -69,9 +70,19 @@ export function createAuthController(dependencies: AccountDependencies): AuthCon
     }
   }
 
+  function checkForDeletedAccounts(): void {
+    void removeDeletedAccounts(storage, authApi, ({ email }) => {
+      const state = store.getState();
+      if (state.status === 'signedOut' && state.expiredEmail === email) {
+        store.setState({ status: 'signedOut', isAccountDeleted: true }, true);
+      }
+    });
+  }
+
   function start(): void {
     getOpenAccount()?.close();
     store.setState(loadAuthState(), true);
+    checkForDeletedAccounts();
   }
 
   async function completeSignIn(authResponse: AuthResponse): Promise<void> {
@@ -96,12 +107,14 @@ export function createAuthController(dependencies: AccountDependencies): AuthCon
     }
   }
 
-  // The files always stay: after a server restore they can be the only copy of synced records.
+  // A refusal alone removes no files: after a server restore they can hold a record's only copy.
   function handleExpiry(account: Account): void {
     const sessionStore = account.liveSession.store;
     function signOutUnlessLive(): void {
       const isLive = sessionStore.getState().sessionId !== null;
-      if (!isLive && getOpenAccount() === account) forceSignOut(account.user.email);
+      if (isLive || getOpenAccount() !== account) return;
+      forceSignOut(account.user.email);
+      checkForDeletedAccounts();
     }
 
     store.setState({ status: 'signedIn', account, isExpired: true }, true);
@@ -117,21 +130,22 @@ export function createAuthController(dependencies: AccountDependencies): AuthCon
       store.setState({ status: 'starting' }, true);
     },
     signIn: request => authApi.logIn(request).then(completeSignIn),
-    signUp: request => authApi.signUp(request).then(completeSignIn),
+    async signUp(request) {
+      const previousAccountId = findStoredAccountId(storage, request.email);
+      await completeSignIn(await authApi.signUp({ ...request, previousAccountId }));
+    },
     requestPasswordReset: authApi.requestPasswordReset,
     confirmPasswordReset: request => authApi.confirmPasswordReset(request).then(completeSignIn),
     signOut() {
       const account = getOpenAccount();
       openCachedUser(storage).clear();
       completeSignOut();
-      if (account && isFullySynced(account.database)) {
-        deleteLocalDatabase({ storage, accountId: account.user.id });
-      }
+      if (account && isFullySynced(account.database)) removeStoredAccount(storage, account.user.id);
     },
     async deleteAccount(account, request) {
       await account.api.deleteAccount(request);
       if (getOpenAccount() === account) forceSignOut();
-      deleteLocalDatabase({ storage, accountId: account.user.id });
+      removeStoredAccount(storage, account.user.id);
     },
   };
 }

@@ -15,13 +15,28 @@ export function openCachedUser(storage: KeyValueStorage): DeviceValue<User> {
   return createDeviceValue(storage.openStore('auth'), 'user', userSchema);
 }
 
+function openStoredUsers(storage: KeyValueStorage): DeviceValue<User[]> {
+  return createDeviceValue(storage.openStore('auth'), 'storedUsers', userSchema.array());
+}
+
+/** The users whose files are on this phone, signed in or not, latest sign-in first. */
+export function listStoredUsers(storage: KeyValueStorage): User[] {
+  return openStoredUsers(storage).get() ?? [];
+}
+
+export function removeStoredUser(storage: KeyValueStorage, accountId: string): void {
+  openStoredUsers(storage).set(listStoredUsers(storage).filter(({ id }) => id !== accountId));
+}
+
 /** Stores the tokens and the user, so that the next launch starts signed in. */
 export async function persistAuthResponse(
   { storage, tokenStorage }: Pick<AppServices, 'storage' | 'tokenStorage'>,
-  { user, token, refreshToken }: AuthResponse,
+  { user: { id, email }, token, refreshToken }: AuthResponse,
 ): Promise<void> {
-  await tokenStorage.saveTokens({ accountId: user.id, token, refreshToken });
-  openCachedUser(storage).set({ id: user.id, email: user.email });
+  await tokenStorage.saveTokens({ accountId: id, token, refreshToken });
+  const otherUsers = listStoredUsers(storage).filter(user => user.id !== id);
+  openStoredUsers(storage).set([{ id, email }, ...otherUsers]);
+  openCachedUser(storage).set({ id, email });
 }
 
 /** Removes the stored tokens and asks the server to end their auth session. It never rejects. */

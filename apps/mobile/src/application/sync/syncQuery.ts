@@ -1,6 +1,5 @@
 import { QueryObserver, type QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
-import { createDeviceValue } from '@/data/local/deviceValue';
+import { openLastSyncTime } from '@/data/local/lastSyncTime';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { isUnauthorized } from '@/data/remote/ApiError';
 import { runSync, type PostSync, type SyncProgress } from '@/data/sync/runSync';
@@ -42,7 +41,7 @@ export function createSyncQuery(options: SyncQueryOptions): SyncQuery {
   const { database, postSync, queryClient, clock, isOnline, isPaused, onChange } = options;
   const { syncStore } = database;
   const queryKey = ['sync', database.accountId];
-  const storedSyncTime = createDeviceValue(database.deviceStore, 'lastSyncedAtMs', z.number());
+  const storedSyncTime = openLastSyncTime(database.deviceStore);
   let progress: SyncProgress | null = null;
 
   function setProgress(nextProgress: SyncProgress | null): void {

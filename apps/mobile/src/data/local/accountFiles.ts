@@ -21,6 +21,10 @@ function buildStoreId(accountId: string, fileName: (typeof FILE_NAMES)[number]):
   return `${accountId}.${fileName}`;
 }
 
+export function openDeviceFile(storage: KeyValueStorage, accountId: string): KeyValueStore {
+  return storage.openStore(buildStoreId(accountId, 'device'));
+}
+
 export function openAccountFiles(storage: KeyValueStorage, accountId: string): AccountFiles {
   const recordsFile = openCountedStore(storage.openStore(buildStoreId(accountId, 'records')));
   checkFormatVersion(recordsFile);
@@ -29,7 +33,7 @@ export function openAccountFiles(storage: KeyValueStorage, accountId: string): A
   return {
     recordsFile,
     outboxFile,
-    deviceFile: storage.openStore(buildStoreId(accountId, 'device')),
+    deviceFile: openDeviceFile(storage, accountId),
     records: createRecordStore(recordsFile, tracker),
     outbox: openOutbox(outboxFile, tracker),
     tracker,

@@ -14,6 +14,7 @@ export type AuthApi = {
   logOut: (request: Schemas['RefreshTokenRequest']) => Promise<unknown>;
   requestPasswordReset: (request: Schemas['PasswordResetRequest']) => Promise<unknown>;
   confirmPasswordReset: (request: Schemas['ConfirmPasswordResetRequest']) => Promise<AuthResponse>;
+  getAccountStatus: (request: Schemas['AccountStatusRequest']) => Promise<Schemas['AccountStatus']>;
 };
 
 export function createAuthApi(httpClient: AxiosInstance): AuthApi {
@@ -36,5 +37,7 @@ export function createAuthApi(httpClient: AxiosInstance): AuthApi {
     logOut: request => httpClient.post('/auth/logout', request),
     requestPasswordReset: request => httpClient.post('/auth/password-reset', request),
     confirmPasswordReset: request => requestTokens('/auth/password-reset/confirm', request),
+    getAccountStatus: async request =>
+      (await httpClient.post<Schemas['AccountStatus']>('/account/status', request)).data,
   };
 }

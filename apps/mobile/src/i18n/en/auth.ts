@@ -13,6 +13,8 @@ export const auth = {
     forgotPassword: 'Forgot password?',
     expiredTitle: 'You were signed out',
     expiredMessage: 'Everything you recorded is safe on this phone. Sign in again to sync it.',
+    deletedTitle: 'Your account was deleted',
+    deletedMessage: 'Its rosters and jumps were removed from this phone.',
   },
   signUp: {
     title: 'Create your account',

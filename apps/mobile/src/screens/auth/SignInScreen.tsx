@@ -19,6 +19,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const auth = useAuth();
   const authState = useAuthState();
   const expiredEmail = authState.status === 'signedOut' ? authState.expiredEmail : undefined;
+  const isAccountDeleted = authState.status === 'signedOut' && authState.isAccountDeleted;
   const { email, password } = useCredentialSchemas();
   const form = useServerForm({
     schema: z.object({ email, password }),
@@ -44,6 +45,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     >
       {expiredEmail ? (
         <Banner title={t('auth.signIn.expiredTitle')} message={t('auth.signIn.expiredMessage')} />
+      ) : null}
+      {isAccountDeleted ? (
+        <Banner title={t('auth.signIn.deletedTitle')} message={t('auth.signIn.deletedMessage')} />
       ) : null}
       <EmailField
         control={form.control}

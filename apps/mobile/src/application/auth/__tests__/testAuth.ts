@@ -4,6 +4,7 @@ import { createFakeAppState } from '@dev/fakes/fakeAppState';
 import { createFakeServices } from '@dev/fakes/fakeServices';
 import { createMemoryServer } from '@dev/fakes/server/memoryServer';
 import { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
 
 import type { Account } from '@/application/account/Account';
 import { startSession } from '@/application/session/startSession';
@@ -36,20 +37,13 @@ export function startLiveSession(account: Account) {
   });
 }
 
-/** A phone on which the first coach is signed in and synced. The server knows both coaches. */
-export async function createSignedInPhone() {
+export function createAuthPhone(httpClient: AxiosInstance) {
   const services = createFakeServices();
-  const server = createMemoryServer();
-  server.addAccount(FIRST_COACH);
-  server.addAccount(SECOND_COACH);
-  const httpClient = createHttpClient(services.apiBaseUrl);
-  httpClient.defaults.adapter = server.adapter;
-  const appState = createFakeAppState();
   const auth = createAuthController({
     services,
     httpClient,
     queryClient: new QueryClient(),
-    appState,
+    appState: createFakeAppState(),
   });
 
   function getAccount() {
@@ -58,21 +52,31 @@ export async function createSignedInPhone() {
     return state.account;
   }
 
-  await auth.signIn(FIRST_COACH);
-  await waitForSync();
-  const account = getAccount();
   return {
     services,
-    server,
     auth,
-    account,
     getAccount,
     getStatus: () => auth.store.getState().status,
     listRosterNames: () =>
       getAccount()
         .database.rosters.listAll()
         .map(roster => roster.name),
-    hasAccountFiles: () =>
-      services.storage.listStoreIds().some(storeId => storeId.startsWith(account.user.id)),
+    hasFilesOf: (accountId: string) =>
+      services.storage.listStoreIds().some(storeId => storeId.startsWith(accountId)),
   };
+}
+
+/** A phone on which the first coach is signed in and synced. The server knows both coaches. */
+export async function createSignedInPhone() {
+  const server = createMemoryServer();
+  server.addAccount(FIRST_COACH);
+  server.addAccount(SECOND_COACH);
+  const httpClient = createHttpClient('https://api.airmark.test');
+  httpClient.defaults.adapter = server.adapter;
+  const phone = createAuthPhone(httpClient);
+
+  await phone.auth.signIn(FIRST_COACH);
+  await waitForSync();
+  const account = phone.getAccount();
+  return { ...phone, server, account, hasAccountFiles: () => phone.hasFilesOf(account.user.id) };
 }

@@ -132,6 +132,13 @@ describe('Sign in', () => {
     expect(screen.getByText('You were signed out')).toBeOnTheScreen();
   });
 
+  it('says that the account was deleted on another phone', async () => {
+    await renderApp({ configure: ({ server }) => server.deleteAccount(TEST_ACCOUNT.email) });
+    await waitForUpdates();
+
+    expect(screen.getByText('Your account was deleted')).toBeOnTheScreen();
+  });
+
   it('fills in the email after a sign-out by the server', async () => {
     await renderApp({ configure: ({ server }) => server.endAuthSessions() });
     await waitForUpdates();
