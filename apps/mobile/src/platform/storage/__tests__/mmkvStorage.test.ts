@@ -72,3 +72,26 @@ it('reopens a deleted store empty', () => {
 
   expect(storage.openStore('records').listKeys()).toEqual([]);
 });
+
+it('overwrites 16 KiB of a deleted store', () => {
+  const instance = createFakeInstance();
+  const setValue = jest.spyOn(instance, 'set');
+  jest.mocked(createMMKV).mockReturnValue(instance);
+
+  createMmkvStorage().deleteStore('records');
+
+  expect(setValue.mock.calls[0]?.[1]).toHaveLength(16_384);
+});
+
+it('empties a deleted store on a full disk', () => {
+  const instance = createFakeInstance();
+  instance.set('jump/1', '{}');
+  jest.spyOn(instance, 'set').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  jest.mocked(createMMKV).mockReturnValue(instance);
+
+  createMmkvStorage().deleteStore('records');
+
+  expect(instance.getAllKeys()).toEqual([]);
+});
