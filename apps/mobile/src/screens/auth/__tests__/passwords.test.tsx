@@ -1,5 +1,11 @@
 import { countRequests } from '@dev/testing/countRequests';
-import { doubleTapButton, pressButton, pressControl, typeText } from '@dev/testing/interactions';
+import {
+  doubleTapButton,
+  pressButton,
+  pressControl,
+  pressRapidly,
+  typeText,
+} from '@dev/testing/interactions';
 import { renderApp, TEST_ACCOUNT } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -62,6 +68,14 @@ describe('Forgot password', () => {
     const { server } = await renderFilledCodeStep();
 
     await doubleTapButton('Send a new code');
+
+    expect(countRequests(server, '/auth/password-reset')).toBe(2);
+  });
+
+  it('requests one more code if the response arrives between the two taps', async () => {
+    const { server } = await renderFilledCodeStep();
+
+    await pressRapidly('button', ['Send a new code', 'Send a new code']);
 
     expect(countRequests(server, '/auth/password-reset')).toBe(2);
   });

@@ -1,5 +1,5 @@
-import { Button, showToast } from '@airmark/ui';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { Button, DoubleTapGuard, showToast } from '@airmark/ui';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,6 @@ type ResendCodeButtonProps = { email: string };
 export function ResendCodeButton({ email }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation();
   const auth = useAuth();
-  const queryClient = useQueryClient();
   const describeError = useDescribeError();
   const { mutate, isPending } = useMutation({
     mutationFn: () => auth.requestPasswordReset({ email }),
@@ -27,18 +26,16 @@ export function ResendCodeButton({ email }: ResendCodeButtonProps): ReactElement
     onError: error => showToast({ id: TOAST_ID, tone: 'danger', message: describeError(error) }),
   });
 
-  function resendCode(): void {
-    // Each request invalidates the previous code, so a double tap must send only one.
-    if (queryClient.isMutating() === 0) mutate();
-  }
-
+  // Each request invalidates the previous code, so a double tap must send only one.
   return (
-    <Button
-      variant="link"
-      size="small"
-      label={t('auth.confirmReset.resend')}
-      isLoading={isPending}
-      onPress={resendCode}
-    />
+    <DoubleTapGuard>
+      <Button
+        variant="link"
+        size="small"
+        label={t('auth.confirmReset.resend')}
+        isLoading={isPending}
+        onPress={mutate}
+      />
+    </DoubleTapGuard>
   );
 }
