@@ -99,6 +99,17 @@ describe('saving', () => {
     ]);
   });
 
+  it('stores one copy after double taps on Duplicate and Save', async () => {
+    const { listStoredProtocols } = await openProtocols();
+    await pressButton(/Depth jump/);
+
+    await doubleTapButton('Duplicate');
+    await doubleTapButton('Save');
+
+    expect(listStoredProtocols()).toHaveLength(1);
+    expect(screen.queryByLabelText('Protocol name')).toBeNull();
+  });
+
   it('replaces an edited protocol once after a double tap', async () => {
     const protocol = buildCustomProtocol();
     const { listStoredProtocols } = await openProtocols({ records: { protocols: [protocol] } });

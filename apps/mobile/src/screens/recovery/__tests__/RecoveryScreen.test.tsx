@@ -1,5 +1,5 @@
 import { buildRoster } from '@dev/builders/recordBuilders';
-import { pressButton, pressControl } from '@dev/testing/interactions';
+import { doubleTapButton, pressButton, pressControl } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -83,10 +83,10 @@ describe('files of a newer release', () => {
     expect(screen.getByRole('heading', { name: 'Update Airmark' })).toBeOnTheScreen();
   });
 
-  it('do not keep another account from signing in', async () => {
+  it('do not keep another account from signing in, also after a double tap', async () => {
     await launchOnNewerFiles();
 
-    await pressButton('Use another account');
+    await doubleTapButton('Use another account');
 
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });

@@ -1,5 +1,13 @@
-import { doubleTapButton, pressButton, runAction, typeText } from '@dev/testing/interactions';
-import type { RenderedApp } from '@dev/testing/renderApp';
+import { buildSquad } from '@dev/builders/buildSquad';
+import {
+  advanceTime,
+  doubleTapButton,
+  pressButton,
+  pressControl,
+  runAction,
+  typeText,
+} from '@dev/testing/interactions';
+import { renderApp, type RenderedApp } from '@dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { deleteJump, listJumpRows, renderLiveSession, THREE_JUMPS } from './sessionSteps';
@@ -102,6 +110,48 @@ describe('a double tap during a set', () => {
 
     expect(readSessionRecords(app).session.athleteIds).toHaveLength(4);
   });
+
+  it('on a suggested athlete of the roster appends them once', async () => {
+    const app = await renderApp({ records: buildSquad() });
+    await pressButton('Start session');
+    await pressControl('checkbox', /Tess/);
+    await pressButton('Start with 2 athletes');
+    await pressButton('Queue');
+    await pressButton('Add athlete');
+
+    await doubleTapButton(/Tess Whitford/);
+
+    expect(readSessionRecords(app).session.athleteIds).toHaveLength(3);
+  });
+
+  it('on an athlete of the queue stores one complete set', async () => {
+    const app = await renderWithEvents('T0 L500');
+    await pressButton('Queue');
+
+    await doubleTapButton(/Tess Whitford/);
+
+    expect(readSessionRecords(app).sets).toMatchObject([{ state: 'complete' }]);
+  });
+
+  it('on Leave it open stores a paused session', async () => {
+    const app = await renderLiveSession();
+    await pressButton('End or leave session');
+
+    await doubleTapButton('Leave it open');
+
+    expect(readSessionRecords(app).session.state).toBe('paused');
+  });
+
+  it('on Reconnect makes one attempt', async () => {
+    const { services } = await renderLiveSession();
+    await runAction(() => services.mat.setInRange(false));
+    await advanceTime(31_000);
+    const connectSpy = jest.spyOn(services.matClient, 'connect');
+
+    await doubleTapButton('Reconnect');
+
+    expect(connectSpy).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('a double tap in Set Summary', () => {
@@ -112,6 +162,26 @@ describe('a double tap in Set Summary', () => {
     await doubleTapButton(/Another set/);
 
     expect(readSessionRecords(app).sets).toMatchObject([{ state: 'complete' }]);
+  });
+
+  it('on Undo after Redo restores one complete set', async () => {
+    const app = await renderWithEvents(THREE_JUMPS);
+    await pressButton('Redo');
+
+    await doubleTapButton('Undo');
+
+    expect(readSessionRecords(app).sets).toMatchObject([{ state: 'complete' }]);
+  });
+
+  it('on Undo after a move returns the set to its athlete', async () => {
+    await renderWithEvents(THREE_JUMPS);
+    await pressButton('More actions');
+    await pressButton('Move set to another athlete');
+    await pressButton(/Tess Whitford/);
+
+    await doubleTapButton('Undo');
+
+    expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
   });
 
   it('on the recipient of a moved set can be undone', async () => {

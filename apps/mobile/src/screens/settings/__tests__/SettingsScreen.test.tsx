@@ -4,6 +4,7 @@ import {
   doubleTapButton,
   pressButton,
   pressControl,
+  pressRapidly,
   runAction,
   typeText,
 } from '@dev/testing/interactions';
@@ -41,6 +42,23 @@ describe('preferences', () => {
     await pressControl('switch', 'Feedback sound');
 
     expect(getSettings(readDatabase()).soundOn).toBe(false);
+  });
+
+  it('stores the units after a double tap', async () => {
+    const { readDatabase } = await renderSettings();
+
+    await pressRapidly('radio', ['in', 'in']);
+
+    expect(getSettings(readDatabase()).units).toBe('in');
+  });
+
+  it('turns the sound off and on again for a double tap, like a system switch', async () => {
+    const { readDatabase } = await renderSettings();
+
+    await pressRapidly('switch', ['Feedback sound', 'Feedback sound']);
+
+    expect(screen.getByRole('switch', { name: 'Feedback sound' })).toBeChecked();
+    expect(getSettings(readDatabase()).soundOn).toBe(true);
   });
 
   it('keeps the units and explains why when storage is full', async () => {

@@ -114,6 +114,15 @@ describe('a rejected record', () => {
     expect(screen.getByText('The body mass is out of range.')).toBeOnTheScreen();
   });
 
+  it('is pushed once for a double tap on Try again', async () => {
+    const { server } = await renderFailedRecords();
+    const earlierRequestCount = countRequests(server, '/sync');
+
+    await doubleTapButton('Try again');
+
+    expect(countRequests(server, '/sync') - earlierRequestCount).toBe(1);
+  });
+
   it('is pushed again by Try again', async () => {
     const { server } = await renderFailedRecords();
     server.rejectRecords(() => undefined);

@@ -130,6 +130,15 @@ describe('an existing athlete', () => {
     });
   });
 
+  it('returns by one screen after a double tap on Save athlete', async () => {
+    await renderEditMaya();
+    await typeText('Bib number', '15');
+
+    await doubleTapButton('Save athlete');
+
+    expect(screen.getByRole('button', { name: 'Edit Maya Okafor' })).toBeOnTheScreen();
+  });
+
   it('shows the birth date without a time zone shift', async () => {
     await renderEditMaya();
 
