@@ -1,9 +1,8 @@
-import { readRecordedSet } from '@/application/history/recordedSets';
+import { groupSetsBySession, readRecordedSet } from '@/application/history/recordedSets';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { createCsvRowFormatter, type ExportedSet } from '@/domain/export/csvRows';
 import type { SessionCsv } from '@/domain/export/sessionCsv';
 import { sortOldestFirst } from '@/domain/history/chronology';
-import { groupByKey } from '@/domain/history/groupByKey';
 import { formatLocalDate } from '@/domain/periods/localDate';
 import type { JumpSet, Session } from '@/domain/records/records';
 
@@ -20,13 +19,8 @@ function listSourceSessions(database: LocalDatabase, { scope, id }: ExportSource
       return database.sessions.listBy('rosterId', id);
     case 'session':
       return [database.sessions.get(id)].filter(session => session !== undefined);
-    case 'athlete': {
-      const setGroups = groupByKey(database.sets.listBy('athleteId', id), set => set.sessionId);
-      return setGroups.flatMap(sets => {
-        const session = database.sessions.get(sets[0].sessionId);
-        return session ? [{ ...session, sets }] : [];
-      });
-    }
+    case 'athlete':
+      return groupSetsBySession(database, database.sets.listBy('athleteId', id));
   }
 }
 

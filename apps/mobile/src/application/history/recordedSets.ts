@@ -1,8 +1,9 @@
 import type { ReadOptions } from '@/data/local/countedStore';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { sortOldestFirst } from '@/domain/history/chronology';
+import { groupByKey } from '@/domain/history/groupByKey';
 import { listVisibleJumps, type RecordedSet } from '@/domain/metrics/countedJumps';
-import type { JumpSet } from '@/domain/records/records';
+import type { JumpSet, Session } from '@/domain/records/records';
 
 export function readRecordedSet(
   database: LocalDatabase,
@@ -18,4 +19,15 @@ export function readVisibleSets(database: LocalDatabase, sets: readonly JumpSet[
   return sortOldestFirst(sets)
     .map(set => readRecordedSet(database, set))
     .filter(set => listVisibleJumps(set).length > 0);
+}
+
+/** The sessions that `sets` belong to, each with its members of `sets`. */
+export function groupSetsBySession(
+  database: LocalDatabase,
+  sets: readonly JumpSet[],
+): (Session & { sets: JumpSet[] })[] {
+  return groupByKey(sets, set => set.sessionId).flatMap(group => {
+    const session = database.sessions.get(group[0].sessionId);
+    return session ? [{ ...session, sets: group }] : [];
+  });
 }

@@ -5,7 +5,7 @@ import { groupByKey } from '@/domain/history/groupByKey';
 import { buildRosterTrend, TREND_SESSION_COUNT, type RosterTrend } from '@/domain/history/trends';
 import type { JumpSet } from '@/domain/records/records';
 
-import { readVisibleSets } from './recordedSets';
+import { groupSetsBySession, readVisibleSets } from './recordedSets';
 
 export type ResultKey = { sessionId: string; athleteId: string; protocolId: string };
 
@@ -64,21 +64,26 @@ export function loadAthleteResults(
 }
 
 /**
- * An athlete's results under one protocol before the session `sessionId`, oldest first. It reads no
- * jump of that session, so adding a jump to one of its sets does not invalidate the query.
+ * An athlete's results under one protocol in the last `maxSessionCount` sessions before `sessionId`,
+ * oldest first. It reads no jump of that session, so a new jump there does not invalidate the query.
  */
 export function* loadEarlierResults(
   database: LocalDatabase,
   { sessionId, athleteId, protocolId }: ResultKey,
+  maxSessionCount = Infinity,
 ): Generator<void, AthleteResult[]> {
-  const session = database.sessions.get(sessionId);
-  if (session === undefined) return [];
-  const startedAtMs = Date.parse(session.startedAt);
-  const earlierSets = database.sets.listBy('athleteId', athleteId).filter(set => {
-    if (set.protocolId !== protocolId) return false;
-    const setSession = database.sessions.get(set.sessionId);
-    return setSession !== undefined && Date.parse(setSession.startedAt) < startedAtMs;
-  });
+  const startedAt = database.sessions.get(sessionId)?.startedAt;
+  if (startedAt === undefined) return [];
+  const startedAtMs = Date.parse(startedAt);
+  const sets = database.sets
+    .listBy('athleteId', athleteId)
+    .filter(set => set.protocolId === protocolId);
+  const earlierSessions = groupSetsBySession(database, sets).filter(
+    session => Date.parse(session.startedAt) < startedAtMs,
+  );
+  const earlierSets = sortOldestFirst(earlierSessions)
+    .slice(-maxSessionCount)
+    .flatMap(session => session.sets);
   return yield* loadResults(database, earlierSets);
 }
 

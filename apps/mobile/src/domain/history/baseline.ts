@@ -6,7 +6,7 @@ import { summarizeResults, type AthleteResult } from './athleteResult';
 import { listSessionPoints } from './trends';
 
 const MIN_SESSION_COUNT = 5;
-const MAX_SESSION_COUNT = 10;
+export const BASELINE_SESSION_COUNT = 10;
 const MIN_CHANGE_PERCENT = 5;
 
 export type BaselineComparison =
@@ -34,7 +34,7 @@ export function compareWithBaseline(
   if (sessionMean === undefined) return null;
 
   const earlierMeans = listSessionPoints(earlierResults, metric)
-    .slice(-MAX_SESSION_COUNT)
+    .slice(-BASELINE_SESSION_COUNT)
     .map(point => point.mean);
   const missingSessionCount = MIN_SESSION_COUNT - earlierMeans.length;
   if (missingSessionCount > 0) return { status: 'insufficientHistory', missingSessionCount };

@@ -21,8 +21,9 @@ export function rankResults(
     })
     .sort((left, right) => computeImprovement(metric, right.best, left.best));
   const displayedValues = sortedResults.map(({ best }) => roundForDisplay(metric, best, units));
-  return sortedResults.map(result => ({
-    ...result,
-    rank: displayedValues.indexOf(roundForDisplay(metric, result.best, units)) + 1,
-  }));
+  let rank = 0;
+  return sortedResults.map((result, index) => {
+    if (displayedValues[index] !== displayedValues[index - 1]) rank = index + 1;
+    return { ...result, rank };
+  });
 }

@@ -1,10 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
-import {
-  loadComparisons,
-  type ResultComparison,
-  type SessionDetail,
-} from '@/application/history/sessionDetail';
+import { loadComparisons, type ResultComparison } from '@/application/history/resultComparisons';
+import type { SessionDetail } from '@/application/history/sessionDetail';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { filterByProtocol, summarizeResults } from '@/domain/history/athleteResult';
 import { rankResults } from '@/domain/history/ranking';
@@ -13,6 +10,9 @@ import { getPrimaryMetric, type Protocol } from '@/domain/protocols/protocol';
 import type { Athlete } from '@/domain/records/records';
 import { useDeferredQuery } from '@/hooks/useDeferredQuery';
 import { useMetricFormat } from '@/hooks/useMetricFormat';
+
+/** Most of a frame: the screen is waiting for the comparisons, but its list must keep scrolling. */
+const COMPARISON_SLICE_MS = 12;
 
 const NO_COMPARISON: ResultComparison = { personalBest: null, baseline: null };
 
@@ -41,6 +41,7 @@ export function useProtocolResults(detail: SessionDetail, protocol: Protocol): P
       (database: LocalDatabase) => loadComparisons(database, sessionId, protocol.id),
       [sessionId, protocol.id],
     ),
+    COMPARISON_SLICE_MS,
   );
 
   return useMemo(() => {
