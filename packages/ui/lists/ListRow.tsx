@@ -8,8 +8,8 @@ import { Text, type TextColor } from '../display/Text';
 const ROW_CLASS_NAME = 'min-h-14.5 flex-row items-center gap-3 px-4 py-2';
 
 type ListRowProps = AccessibilityProps & {
-  /** A string, or nested `Text` elements. */
-  title: ReactNode;
+  /** A string, or a `Text` element with its own style. */
+  title: string | ReactElement;
   titleColor?: TextColor;
   subtitle?: string;
   leading?: ReactNode;
@@ -37,9 +37,13 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
+        {typeof title === 'string' ? (
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}

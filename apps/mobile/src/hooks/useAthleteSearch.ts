@@ -1,8 +1,11 @@
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { runInSlices } from '@/data/local/runInSlices';
 import type { AthleteIdentity } from '@/domain/rosters/athleteName';
-import { searchAthletes } from '@/domain/rosters/searchAthletes';
+import { cacheSearchKeys, searchAthletes } from '@/domain/rosters/searchAthletes';
+
+import { runAfterPaint } from './runAfterPaint';
 
 const SEARCH_DEBOUNCE_MS = 120;
 
@@ -22,13 +25,17 @@ export function useAthleteSearch<T extends AthleteIdentity>(
   const applyQuery = useMemo(() => debounce(setAppliedQuery, SEARCH_DEBOUNCE_MS), []);
   const matches = useMemo(() => searchAthletes(athletes, appliedQuery), [athletes, appliedQuery]);
 
+  useEffect(() => runAfterPaint(() => void runInSlices(cacheSearchKeys(athletes))), [athletes]);
   useEffect(() => () => applyQuery.cancel(), [applyQuery]);
 
-  function setQuery(query: string): void {
-    setTypedQuery(query);
-    applyQuery(query);
-    if (query === '') applyQuery.flush();
-  }
+  const setQuery = useCallback(
+    (query: string) => {
+      setTypedQuery(query);
+      applyQuery(query);
+      if (query === '') applyQuery.flush();
+    },
+    [applyQuery],
+  );
 
   return { query: typedQuery, setQuery, matches };
 }

@@ -9,7 +9,7 @@ type AthleteNameProps = { athlete: AthleteIdentity; color?: TextColor; showsBib?
 export function AthleteName({ athlete, color, showsBib = false }: AthleteNameProps): ReactElement {
   const { firstName, lastName, bib } = athlete;
   return (
-    <Text color={color}>
+    <Text color={color} numberOfLines={2}>
       {firstName && lastName ? `${firstName} ` : null}
       <Text color={color} className="font-bold">
         {lastName || firstName}

@@ -15,6 +15,14 @@ function getSearchKeys(athlete: AthleteIdentity): SearchKeys {
   return keys;
 }
 
+/** Folds one athlete per step, so that the first search is as fast as the later ones. */
+export function* cacheSearchKeys(athletes: readonly AthleteIdentity[]): Generator<void, void> {
+  for (const athlete of athletes) {
+    getSearchKeys(athlete);
+    yield;
+  }
+}
+
 function matchesTerm({ name, bib }: SearchKeys, term: string): boolean {
   if (term.startsWith('#')) return bib.startsWith(term.slice(1));
   return name.includes(term) || bib.startsWith(term);

@@ -1,5 +1,5 @@
 import { ScreenList, SearchField } from '@airmark/ui';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,30 +26,32 @@ export function AthleteList({ athletes, trend, header }: AthleteListProps): Reac
   const rows = useDeferredLowerRows(matches);
   const [isEditing, setIsEditing] = useState(false);
   const [athleteToDelete, setAthleteToDelete] = useState<Athlete | null>(null);
+  const hasMatches = matches.length > 0;
+
+  const listHeader = useMemo(
+    () => (
+      <>
+        <View className="gap-3.5">
+          {header}
+          <SearchField label={t('common.searchAthletes')} value={query} onChangeText={setQuery} />
+        </View>
+        {hasMatches && (
+          <AthleteListHeader
+            protocol={trend?.protocol}
+            isEditing={isEditing}
+            onEditingChange={setIsEditing}
+          />
+        )}
+      </>
+    ),
+    [header, query, setQuery, hasMatches, trend, isEditing, t],
+  );
 
   return (
     <>
       <ScreenList
         data={rows}
-        ListHeaderComponent={
-          <>
-            <View className="gap-3.5">
-              {header}
-              <SearchField
-                label={t('common.searchAthletes')}
-                value={query}
-                onChangeText={setQuery}
-              />
-            </View>
-            {matches.length > 0 && (
-              <AthleteListHeader
-                protocol={trend?.protocol}
-                isEditing={isEditing}
-                onEditingChange={setIsEditing}
-              />
-            )}
-          </>
-        }
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={
           <View className="pt-6">
             <NoAthleteMatches />
