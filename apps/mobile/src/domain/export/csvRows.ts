@@ -10,8 +10,8 @@ const LINE_END = '\r\n';
 
 export const CSV_HEADER = `athlete_first,athlete_last,bib,roster,session_date,protocol,jump_type,set_id,jump_index,height_cm,air_ms,ground_ms,rsi,excluded${LINE_END}`;
 
-// Papa Parse's default pattern misses a formula that contains a line break.
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+// Papa Parse's default pattern misses a formula that contains a line break, and full-width signs.
+const FORMULA_PATTERN = /^[=+\-@＝＋－＠\t\r]/;
 
 export type ExportedSet = {
   set: RecordedSet;

@@ -75,11 +75,14 @@ it('quotes a name with a quote and a comma', () => {
   expect(row).toContain('Maya,"O""Neil, Jr.",02,');
 });
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nx'])('escapes the formula %j', firstName => {
-  const [row] = parseRows({ athlete: { ...athlete, firstName } });
+it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nx', '＝1+1'])(
+  'escapes the formula %j',
+  firstName => {
+    const [row] = parseRows({ athlete: { ...athlete, firstName } });
 
-  expect(row?.athlete_first).toBe(`'${firstName}`);
-});
+    expect(row?.athlete_first).toBe(`'${firstName}`);
+  },
+);
 
 it('keeps any roster name in its own column', () => {
   const character = fc.constantFrom('a', 'é', '语', ' ', ',', ';', '"', '\n', '\r');
