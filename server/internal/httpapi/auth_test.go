@@ -94,6 +94,16 @@ func TestAccessTokenNeedsTheServersSignature(t *testing.T) {
 	}
 }
 
+func TestAccessTokenNeedsTheBearerScheme(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	headers := map[string]string{"Authorization": "Basic " + server.signUp(coachEmail).Token}
+
+	result := server.send(request{method: http.MethodPost, path: "/sync", headers: headers})
+
+	result.requireError(http.StatusUnauthorized, "unauthorized")
+}
+
 func TestRefreshTokenIsRefusedAsAnAccessToken(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
@@ -141,6 +151,18 @@ func TestRefreshTokenIsRefusedOnceItsSuccessorIsUsed(t *testing.T) {
 	server.refreshTokens(successor.RefreshToken)
 
 	server.postRefresh(coach.RefreshToken).requireError(http.StatusUnauthorized, "unauthorized")
+}
+
+func TestRefreshTokenIssuedAfterTheRestoredBackupStaysValid(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	coach := server.signUp(coachEmail)
+	restoreBackup := server.createBackup()
+	tokens := server.refreshTokens(server.refreshTokens(coach.RefreshToken).RefreshToken)
+
+	restoreBackup()
+
+	server.postRefresh(tokens.RefreshToken).requireStatus(http.StatusOK)
 }
 
 func TestRefreshTokenExpiresAfter180Days(t *testing.T) {

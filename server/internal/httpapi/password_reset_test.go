@@ -104,6 +104,17 @@ func TestResetReplacesEveryAuthSessionWithANewOne(t *testing.T) {
 	server.postEmptySync(login.Token).requireStatus(http.StatusOK)
 }
 
+func TestResetRefusesAShortPassword(t *testing.T) {
+	t.Parallel()
+	server := startServerWithCoach(t)
+	code := server.requestResetCode()
+
+	result := server.post("/auth/password-reset/confirm", object{"email": coachEmail, "code": code, "newPassword": "short"})
+
+	body := result.requireError(http.StatusBadRequest, "invalid_request")
+	assertEqual(t, body.Message, "newPassword must have a length of at least 8")
+}
+
 func TestResetIgnoresWhitespaceInTheCode(t *testing.T) {
 	t.Parallel()
 	server := startServerWithCoach(t)

@@ -124,6 +124,17 @@ func TestForwardedAddressIsIgnoredWithoutATrustedProxy(t *testing.T) {
 	server.postWrongLoginFrom("192.0.2.3").requireStatus(http.StatusTooManyRequests)
 }
 
+func TestForwardedAddressIsIgnoredFromAnUntrustedPeer(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, setLowRateLimits, func(options *httpapi.Options) {
+		options.TrustedProxies = []string{"198.51.100.0/24"}
+	})
+	server.postWrongLoginFrom("192.0.2.1")
+	server.postWrongLoginFrom("192.0.2.2")
+
+	server.postWrongLoginFrom("192.0.2.3").requireStatus(http.StatusTooManyRequests)
+}
+
 func TestAddressesOfOneIPv6SubnetShareALimit(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, setLowRateLimits, trustLoopbackProxy)

@@ -109,18 +109,6 @@ func TestCursorFromBeforeTheRestoredBackupStaysValid(t *testing.T) {
 	assertEqual(t, coach.syncFrom(cursor).Changes, []object{jump})
 }
 
-func TestRefreshTokenIssuedAfterTheRestoredBackupStaysValid(t *testing.T) {
-	t.Parallel()
-	server := startServer(t)
-	coach := server.signUp(coachEmail)
-	restoreBackup := server.createBackup()
-	tokens := server.refreshTokens(server.refreshTokens(coach.RefreshToken).RefreshToken)
-
-	restoreBackup()
-
-	server.postRefresh(tokens.RefreshToken).requireStatus(http.StatusOK)
-}
-
 func TestRequestWithAnInvalidCursorStoresNothing(t *testing.T) {
 	t.Parallel()
 	coach := startServer(t).signUp(coachEmail)

@@ -23,12 +23,26 @@ func TestLockWaitsForTheHolderOfItsKey(t *testing.T) {
 		var mutex keyedMutex
 		startTime := time.Now()
 		time.AfterFunc(time.Second, lockKey(t, &mutex, "first"))
-		lockKey(t, &mutex, "second")
 
 		lockKey(t, &mutex, "first")
 
 		if elapsed := time.Since(startTime); elapsed != time.Second {
 			t.Errorf("elapsed = %s, expected 1s", elapsed)
+		}
+	})
+}
+
+func TestLockDoesNotWaitForTheHolderOfAnotherKey(t *testing.T) {
+	t.Parallel()
+	synctest.Test(t, func(t *testing.T) {
+		var mutex keyedMutex
+		startTime := time.Now()
+		time.AfterFunc(time.Second, lockKey(t, &mutex, "first"))
+
+		lockKey(t, &mutex, "second")
+
+		if elapsed := time.Since(startTime); elapsed != 0 {
+			t.Errorf("elapsed = %s, expected 0s", elapsed)
 		}
 	})
 }
