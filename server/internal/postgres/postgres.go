@@ -6,14 +6,8 @@ import (
 	"errors"
 	"fmt"
 
-	"github.com/golang-migrate/migrate/v4"
-	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
-	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
-
-	"airmark/server/migrations"
 )
 
 // Store is a connection pool to a migrated database.
@@ -30,7 +24,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*Store
 	}
 	poolConfig.MaxConns = maxConnections
 
-	if err := applyMigrations(*poolConfig.ConnConfig); err != nil {
+	if err := applyMigrations(ctx, *poolConfig.ConnConfig); err != nil {
 		return nil, fmt.Errorf("migrate database: %w", err)
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
@@ -54,27 +48,4 @@ func (s *Store) Close() {
 // a row lock must see what the lock's previous holder committed.
 func (s *Store) runTransaction(ctx context.Context, run func(pgx.Tx) error) error {
 	return pgx.BeginTxFunc(ctx, s.pool, pgx.TxOptions{IsoLevel: pgx.ReadCommitted}, run)
-}
-
-// applyMigrations holds an advisory lock, so several instances can start at once.
-func applyMigrations(connConfig pgx.ConnConfig) (err error) {
-	source, err := iofs.New(migrations.Files, ".")
-	if err != nil {
-		return err
-	}
-	db := stdlib.OpenDB(connConfig)
-	driver, err := migratepgx.WithInstance(db, &migratepgx.Config{})
-	if err != nil {
-		return errors.Join(err, db.Close())
-	}
-	defer func() { err = errors.Join(err, driver.Close()) }()
-
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
-	if err != nil {
-		return err
-	}
-	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
-		return err
-	}
-	return nil
 }

@@ -1,6 +1,8 @@
 package postgres
 
 import (
+	"context"
+	"errors"
 	"io/fs"
 	"slices"
 	"strings"
@@ -67,6 +69,18 @@ func TestDownMigrationsRemoveEveryTable(t *testing.T) {
 		"SELECT array_agg(tablename::text) FROM pg_tables WHERE schemaname = current_schema()").Scan(&tables))
 	if !slices.Equal(tables, []string{"schema_migrations"}) {
 		t.Errorf("tables = %v, expected only schema_migrations", tables)
+	}
+}
+
+func TestOpenStopsConnectingWhenItsContextEnds(t *testing.T) {
+	t.Parallel()
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := Open(ctx, postgrestest.CreateSchema(t), 1)
+
+	if !errors.Is(err, context.Canceled) {
+		t.Errorf("error = %v, expected context.Canceled", err)
 	}
 }
 
