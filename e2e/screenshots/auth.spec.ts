@@ -1,5 +1,5 @@
 import { fillCredentials, fillField, signIn } from '../support/accountSteps';
-import { captureScreen } from '../support/captureScreen';
+import { captureOnText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setOnline } from '../support/interactions';
 import { openApp } from '../support/openApp';
@@ -8,14 +8,15 @@ test('Sign in', async ({ page }) => {
   const credentials = await openApp(page, { isSignedIn: false });
   await captureScreen(page, 'sign-in');
 
+  await pressButton(page, 'Sign in');
+  await captureOnText(page, 'Enter your email.', 'sign-in-errors');
+
   await signIn(page, { ...credentials, password: 'wrong password' });
-  await page.getByText(/don’t match/).waitFor();
-  await captureScreen(page, 'sign-in-wrong-password');
+  await captureOnText(page, /don’t match/, 'sign-in-wrong-password');
 
   await setOnline(page, false);
   await signIn(page, credentials);
-  await page.getByText(/offline/).waitFor();
-  await captureScreen(page, 'sign-in-offline');
+  await captureOnText(page, /offline/, 'sign-in-offline');
 
   await setOnline(page, true);
   await page.route('**/auth/login', route =>
@@ -26,8 +27,7 @@ test('Sign in', async ({ page }) => {
     }),
   );
   await pressButton(page, 'Sign in');
-  await page.getByText(/in 5 minutes/).waitFor();
-  await captureScreen(page, 'sign-in-rate-limited');
+  await captureOnText(page, /in 5 minutes/, 'sign-in-rate-limited');
 
   await page.route('**/auth/login', () => undefined);
   await pressButton(page, 'Sign in');
@@ -35,13 +35,21 @@ test('Sign in', async ({ page }) => {
 });
 
 test('Sign up', async ({ page }) => {
-  await openApp(page, { isSignedIn: false });
+  const credentials = await openApp(page, { isSignedIn: false });
   await pressButton(page, 'Create an account');
   await captureScreen(page, 'sign-up');
 
   await fillCredentials(page, { email: 'coach@example', password: 'short' });
   await pressButton(page, 'Create account');
   await captureScreen(page, 'sign-up-errors');
+
+  await fillCredentials(page, credentials);
+  await pressButton(page, 'Create account');
+  await captureOnText(page, /already has an account/, 'sign-up-email-taken');
+
+  await setOnline(page, false);
+  await pressButton(page, 'Create account');
+  await captureOnText(page, /You’re offline/, 'sign-up-offline');
 });
 
 test('Forgot password', async ({ page }) => {
@@ -51,20 +59,22 @@ test('Forgot password', async ({ page }) => {
 
   await fillField(page, 'Email', `other.${email}`);
   await pressButton(page, 'Send code');
-  await page.getByText('Check your email').waitFor();
-  await captureScreen(page, 'password-reset-code');
+  await captureOnText(page, 'Check your email', 'password-reset-code');
 
   await fillField(page, 'Code', '123456');
   await fillField(page, 'New password', 'a new password');
   await pressButton(page, 'Reset password');
   await page.getByText(/wrong or has expired/).waitFor();
   await pressButton(page, 'Send a new code');
-  await page.getByText('New code requested').last().waitFor();
-  await captureScreen(page, 'password-reset-wrong-code');
+  await captureOnText(page, 'New code requested', 'password-reset-wrong-code');
+
+  await setOnline(page, false);
+  await pressButton(page, 'Send a new code');
+  await captureOnText(page, /You’re offline/, 'password-reset-offline');
 });
 
 test('Change password', async ({ page }) => {
-  await openApp(page);
+  const { password } = await openApp(page);
   await pressControl(page, 'tab', 'Settings');
   await pressButton(page, 'Change password');
   await captureScreen(page, 'password-change');
@@ -72,6 +82,14 @@ test('Change password', async ({ page }) => {
   await fillField(page, 'Current password', 'wrong password');
   await fillField(page, 'New password', 'a new password');
   await pressButton(page, 'Save password');
-  await page.getByText(/isn’t right/).waitFor();
-  await captureScreen(page, 'password-change-error');
+  await captureOnText(page, /isn’t right/, 'password-change-error');
+
+  await fillField(page, 'Current password', password);
+  await setOnline(page, false);
+  await pressButton(page, 'Save password');
+  await captureOnText(page, /You’re offline/, 'password-change-offline');
+
+  await setOnline(page, true);
+  await pressButton(page, 'Save password');
+  await captureOnText(page, 'Password changed', 'password-changed');
 });

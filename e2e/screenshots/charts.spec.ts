@@ -5,7 +5,7 @@ import { subDays } from 'date-fns';
 
 import type { LengthUnit } from '@/domain/metrics/units';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureOnText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl } from '../support/interactions';
 import { openApp } from '../support/openApp';
@@ -75,7 +75,12 @@ test('charts of two sessions in inches', async ({ page }) => {
   await captureScreen(page, 'charts-empty');
 });
 
-test('charts of 500 sessions', async ({ page }) => {
+test('charts of two equal sessions', async ({ page }) => {
+  await openCharts(page, { heightsCm: [37.2, 37.2] });
+  await captureOnText(page, 'No change', 'charts-no-change');
+});
+
+test('500 sessions', async ({ page }) => {
   const heightsCm = Array.from(
     { length: 500 },
     (_, index) => 30 + index / 50 + 1.5 * Math.sin(index / 25) + 0.6 * Math.sin(index ** 2),
@@ -83,4 +88,11 @@ test('charts of 500 sessions', async ({ page }) => {
   await openCharts(page, { heightsCm, intervalDays: 3 });
   await pressControl(page, 'radio', 'All dates');
   await captureScreen(page, 'charts-500-points');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'athlete-detail-500');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await pressControl(page, 'tab', 'History');
+  await captureOnText(page, /^500 sessions since/, 'history-500');
 });

@@ -3,7 +3,9 @@ import { buildAthlete, buildCustomProtocol, buildRoster } from '@dev/builders/re
 import { generateDemoSeason } from '@dev/demo/season';
 import type { Page } from '@playwright/test';
 
-import { captureScreen } from '../support/captureScreen';
+import { REPEATED_JUMPS } from '@/domain/protocols/defaultProtocols';
+
+import { captureOnText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setOnline } from '../support/interactions';
 import { openApp } from '../support/openApp';
@@ -43,8 +45,7 @@ test('history without sessions', async ({ page }) => {
   await page.unroute('**/sync');
   await setOnline(page, true);
   await page.getByRole('alert').waitFor({ state: 'hidden' });
-  await page.getByText('No sessions yet').waitFor();
-  await captureScreen(page, 'history-empty');
+  await captureOnText(page, 'No sessions yet', 'history-empty');
 });
 
 test('history filters', async ({ page }) => {
@@ -54,6 +55,7 @@ test('history filters', async ({ page }) => {
   await captureScreen(page, 'history-protocol-filter');
   await pressControl(page, 'radio', /^Hurdle hop/);
   await pressButton(page, /^Roster:/);
+  await captureOnText(page, 'Choose a roster', 'history-roster-filter');
   await pressControl(page, 'radio', /^Varsity Volleyball/);
   await captureScreen(page, 'history-no-matches');
 });
@@ -83,6 +85,9 @@ test('an athlete’s sets', async ({ page }) => {
   await pressButton(page, 'Cancel');
   await page.getByRole('button', { name: 'Move set' }).first().click();
   await captureScreen(page, 'move-set');
+  await page.getByRole('searchbox').fill('xyz');
+  await captureOnText(page, 'No matches', 'move-set-no-matches');
+  await pressButton(page, 'Clear search');
   await page.getByRole('button', { name: 'Tested' }).first().click();
   await captureScreen(page, 'move-set-undo');
   await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
@@ -102,6 +107,9 @@ test('the open session', async ({ page }) => {
   await pressButton(page, 'More actions');
   await pressButton(page, 'Delete session');
   await captureScreen(page, 'session-delete-refused');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Rank 1/);
+  await captureOnText(page, 'In progress', 'session-sets-in-progress');
 });
 
 test('a session without jumps', async ({ page }) => {
@@ -114,6 +122,18 @@ test('a session without jumps', async ({ page }) => {
   await pressButton(page, 'Delete jump 1');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'session-empty');
+});
+
+test('an only athlete without a result', async ({ page }) => {
+  const history = buildHistory([
+    { startedAt: '2025-11-26T11:58', sets: [{ athlete, jumps: [30], protocol: REPEATED_JUMPS }] },
+  ]);
+  await openHistory(page, { records: { ...SMALL_ROSTER, ...history } });
+  await openLatestSession(page);
+  await captureScreen(page, 'session-no-result');
+  await pressButton(page, /No result$/);
+  await pressButton(page, /^Move set/);
+  await captureOnText(page, 'No one else is on this roster', 'move-set-empty');
 });
 
 test('athlete detail without jumps', async ({ page }) => {
@@ -135,6 +155,7 @@ test('long names, in inches', async ({ page }) => {
     { startedAt: '2025-11-26T11:59', sets: [{ athlete, jumps, protocol }] },
   ]);
   await openHistory(page, { records: { ...SMALL_ROSTER, ...history }, settings: { units: 'in' } });
+  await captureScreen(page, 'history-long-names');
   await openLatestSession(page);
   await captureScreen(page, 'session-long-names');
   await pressControl(page, 'radio', 'Compared with usual');
@@ -143,4 +164,10 @@ test('long names, in inches', async ({ page }) => {
   await captureScreen(page, 'session-sets-long-names');
   await pressButton(page, 'Profile');
   await captureScreen(page, 'athlete-detail-long-names');
+  await pressButton(page, 'Charts');
+  await pressButton(page, 'Show all dates');
+  await page.getByRole('img', { name: /chart/ }).waitFor();
+  await captureScreen(page, 'charts-long-names');
+  await pressButton(page, 'Export');
+  await captureOnText(page, /\.csv$/, 'export-long-names');
 });

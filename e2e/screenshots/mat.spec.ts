@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureOnText, captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 import { openApp } from '../support/openApp';
+import { sendEvents } from '../support/sessionSteps';
 
 const SCAN_TIMEOUT_MS = 20_000;
 const LONG_DELAY_MS = 600_000;
@@ -39,6 +40,10 @@ test('pairing a mat', async ({ page }) => {
   });
   await pressButton(page, /Gym mat/);
   await capturePhase(page, 'Gym mat is ready', 'connected');
+  await sendEvents(page, 'L0');
+  await captureOnText(page, /^On the mat/, 'mat-pairing-contact');
+  await sendEvents(page, 'T500');
+  await captureOnText(page, 'Mat is clear', 'mat-pairing-clear');
 });
 
 test('pairing without Bluetooth', async ({ page }) => {
@@ -99,4 +104,29 @@ test('session bar', async ({ page }) => {
 
   await page.evaluate(() => window.airmarkPreview.services.mat.setInRange(false));
   await captureScreen(page, 'session-bar-reconnecting');
+
+  await page.evaluate(() => window.airmarkPreview.services.mat.setBluetoothState('poweredOff'));
+  await captureOnText(page, 'Bluetooth is off', 'session-bar-bluetooth-off');
+});
+
+test('a long mat name', async ({ page }) => {
+  await page.evaluate(() =>
+    window.airmarkPreview.services.mat.setNearbyMats([
+      { id: 'long-name', name: 'Lincoln High School weight room, north wall', rssi: -70 },
+      { id: 'unnamed', name: null, rssi: null },
+    ]),
+  );
+  await pressButton(page, /^Mat:/);
+  await pressButton(page, /^Lincoln/);
+  await capturePhase(page, 'is ready', 'long-name');
+  await pressButton(page, 'Done');
+  await pressControl(page, 'tab', 'Settings');
+  await captureScreen(page, 'settings-long-mat-name');
+});
+
+test('pairing on a full phone', async ({ page }) => {
+  await pressButton(page, /^Mat:/);
+  await page.evaluate(() => window.airmarkPreview.services.storage.failWrites());
+  await pressButton(page, /Gym mat/);
+  await captureOnText(page, /can’t remember this mat/, 'mat-pairing-not-remembered');
 });

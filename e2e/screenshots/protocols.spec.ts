@@ -3,7 +3,7 @@ import { buildCustomProtocol } from '@dev/builders/recordBuilders';
 import { DEFAULT_PROTOCOLS } from '@/domain/protocols/defaultProtocols';
 import { getProtocolKind } from '@/domain/protocols/protocolKind';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureOnText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl } from '../support/interactions';
 import { openApp } from '../support/openApp';
@@ -71,4 +71,19 @@ test('protocol editor', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Time limit' }).fill('90');
   await pressButton(page, 'Save');
   await captureScreen(page, 'protocol-editor-errors');
+});
+
+test('the metrics of a duplicate', async ({ page }) => {
+  await openApp(page);
+  await pressControl(page, 'tab', 'Protocols');
+  await pressButton(page, /^Single max jump/);
+  await pressButton(page, 'Duplicate');
+  await pressControl(page, 'checkbox', /^2 /);
+  await pressControl(page, 'checkbox', /^1 /);
+  await pressButton(page, 'Save');
+  await captureOnText(page, 'Choose at least one metric.', 'protocol-editor-no-metrics');
+
+  await pressControl(page, 'checkbox', 'RSI');
+  await page.getByText(/^A jump from standing/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'protocol-editor-unmeasured-metric');
 });

@@ -1,16 +1,11 @@
 import { buildAthlete, buildRoster } from '@dev/builders/recordBuilders';
-import { toChanges } from '@dev/builders/seedRecords';
 import { generateDemoSeason } from '@dev/demo/season';
-import { pushChanges } from '@dev/server/apiRequests';
-import type { Page } from '@playwright/test';
-
-import type { components } from '@/data/remote/api.generated';
 
 import { fillField } from '../support/accountSteps';
-import { captureScreen } from '../support/captureScreen';
+import { captureOnText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setOnline } from '../support/interactions';
-import { getSetting, openApp, type Credentials } from '../support/openApp';
+import { openApp } from '../support/openApp';
 
 const roster = buildRoster({ name: 'Varsity Volleyball' });
 const maya = buildAthlete({
@@ -39,27 +34,16 @@ Jersey,Last name,First name,Position,Grade
 6,Stone,Ruby,Outside,11
 6,Stone,Ruby,Outside,11`;
 
-async function deleteRosterOnServer(page: Page, credentials: Credentials) {
-  const baseUrl = getSetting('E2E_API_URL');
-  const response = await page.request.post(`${baseUrl}/auth/login`, { data: credentials });
-  const { token, user } = (await response.json()) as components['schemas']['AuthResponse'];
-  const deletedAt = new Date().toISOString();
-  const changes = toChanges({ rosters: [{ ...roster, deletedAt, updatedAt: deletedAt }] });
-  await pushChanges({ baseUrl, token, userId: user.id }, changes);
-}
-
 test('first roster', async ({ page }) => {
   await page.route('**/sync', () => undefined);
   await openApp(page, { isMatPaired: false });
   await captureScreen(page, 'rosters-first-sync');
   await setOnline(page, false);
-  await page.getByText('This phone hasn’t synced yet').waitFor();
-  await captureScreen(page, 'rosters-not-synced');
+  await captureOnText(page, 'This phone hasn’t synced yet', 'rosters-not-synced');
   await page.unroute('**/sync');
   await setOnline(page, true);
   await page.getByText('This phone hasn’t synced yet').waitFor({ state: 'hidden' });
-  await page.getByText('Create your first roster').waitFor();
-  await captureScreen(page, 'rosters-empty');
+  await captureOnText(page, 'Create your first roster', 'rosters-empty');
   await pressButton(page, 'New roster');
   await captureScreen(page, 'roster-create');
   await pressButton(page, 'Create roster');
@@ -76,8 +60,7 @@ test('rosters with results', async ({ page }) => {
   await pressButton(page, 'More actions for Varsity Volleyball');
   await captureScreen(page, 'roster-menu');
   await pressButton(page, 'Delete roster');
-  await page.getByText(/also deletes/).waitFor();
-  await captureScreen(page, 'roster-delete');
+  await captureOnText(page, /also deletes/, 'roster-delete');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, /^Varsity Volleyball/);
@@ -126,6 +109,11 @@ test('roster for a session', async ({ page }) => {
   await pressButton(page, 'More actions for Varsity Volleyball');
   await pressButton(page, 'Delete roster');
   await captureScreen(page, 'roster-delete-refused');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Varsity Volleyball/);
+  await pressButton(page, 'Edit athletes');
+  await pressButton(page, 'Delete Maya');
+  await captureOnText(page, 'Maya is in the open session', 'athlete-delete-refused');
 });
 
 test('athlete form', async ({ page }) => {
@@ -148,14 +136,30 @@ test('athlete form', async ({ page }) => {
   await captureScreen(page, 'athlete-form-discard');
 });
 
-test('roster deleted on another phone', async ({ page }) => {
-  const credentials = await openApp(page, { records: SMALL_ROSTER });
+test('an athlete that cannot be saved', async ({ page }) => {
+  await openApp(page, { records: SMALL_ROSTER });
   await pressButton(page, /^Varsity Volleyball/);
-  await deleteRosterOnServer(page, credentials);
-  await setOnline(page, false);
-  await setOnline(page, true);
-  await page.getByText('This roster was deleted').waitFor();
-  await captureScreen(page, 'roster-deleted');
+  await pressButton(page, 'Add athlete');
+  await fillField(page, 'First name', 'María de los Ángeles');
+  await fillField(page, 'Last name', 'Featherstonehaugh-Cholmondeley');
+  await page.evaluate(() => window.airmarkPreview.services.storage.failWrites());
+  await pressButton(page, 'Save athlete');
+  await captureOnText(page, /Couldn’t save/, 'athlete-form-save-failed');
+});
+
+test('pasting no new names', async ({ page }) => {
+  await openApp(page, { records: SMALL_ROSTER });
+  await pressButton(page, /^Varsity Volleyball/);
+  await pressButton(page, 'Paste names');
+  await page.evaluate(() => window.airmarkPreview.services.clipboard.setText(' '));
+  await pressButton(page, 'Paste from clipboard');
+  await captureOnText(page, /nothing to paste/, 'paste-names-empty-clipboard');
+  await fillField(page, 'Names', 'Sam Reed');
+  await pressButton(page, 'Check names');
+  await pressButton(page, /Sam Reed/);
+  await captureOnText(page, 'Leave out', 'paste-names-edit-line');
+  await pressButton(page, 'Leave out');
+  await captureOnText(page, 'No athletes to add', 'paste-names-none-to-add');
 });
 
 test('paste names', async ({ page }) => {

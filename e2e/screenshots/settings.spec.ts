@@ -5,17 +5,12 @@ import type { Page } from '@playwright/test';
 
 import { FORMAT_VERSION_KEY, KEY_COUNT_KEY } from '@/data/local/keys';
 
-import { fillCredentials, fillField } from '../support/accountSteps';
-import { captureScreen } from '../support/captureScreen';
+import { fillCredentials, fillField, signIn } from '../support/accountSteps';
+import { captureOnText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setOnline } from '../support/interactions';
-import { createCredentials, openApp, relaunchApp } from '../support/openApp';
+import { createCredentials, getSetting, openApp, relaunchApp } from '../support/openApp';
 import { pressSessionButton, startSession } from '../support/sessionSteps';
-
-async function captureOnText(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).waitFor();
-  await captureScreen(page, name);
-}
 
 async function relaunchWithStoredValue(
   page: Page,
@@ -52,6 +47,9 @@ test('Settings and its dialogs', async ({ page }) => {
 
   await pressButton(page, 'Delete account');
   await captureScreen(page, 'settings-delete-account');
+  await fillField(page, 'Password', 'wrong password');
+  await pressButton(page, 'Delete everything');
+  await captureOnText(page, /isn’t right/, 'settings-delete-account-wrong-password');
   await fillField(page, 'Password', password);
   await setOnline(page, false);
   await pressButton(page, 'Delete everything');
@@ -61,10 +59,28 @@ test('Settings and its dialogs', async ({ page }) => {
   await captureOnText(page, 'Your account was deleted', 'sign-in-account-deleted');
 });
 
+test('an account deleted on another phone', async ({ page, secondPage }) => {
+  const credentials = await openApp(page);
+  await pressControl(page, 'tab', 'Settings');
+  await setOnline(page, false);
+
+  await openApp(secondPage, { isSignedIn: false });
+  await signIn(secondPage, credentials);
+  await pressControl(secondPage, 'tab', 'Settings');
+  await pressButton(secondPage, 'Delete account');
+  await fillField(secondPage, 'Password', credentials.password);
+  await pressButton(secondPage, 'Delete everything');
+  await secondPage.getByRole('button', { name: 'Sign in' }).waitFor();
+
+  await setOnline(page, true);
+  await captureOnText(page, /removed from this phone/, 'sign-in-account-deleted-remotely');
+});
+
 test('sync failures', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'tab', 'Settings');
   await setOnline(page, false);
+  await captureOnText(page, 'Nothing is waiting to sync', 'settings-offline');
   await pressControl(page, 'radio', 'in');
   await captureOnText(page, '1 change waiting', 'settings-sync-offline');
 
@@ -85,6 +101,19 @@ test('sync failures', async ({ page }) => {
   await page.unroute('**/sync');
   await pressButton(page, 'Sync now');
   await captureOnText(page, /phone is full/, 'settings-sync-storage-full');
+});
+
+test('requests without a response', async ({ page }) => {
+  await page.route(`${getSetting('E2E_API_URL')}/**`, () => undefined);
+  const { password } = await openApp(page);
+  await pressControl(page, 'tab', 'Settings');
+  await captureOnText(page, 'Getting your data', 'settings-first-sync');
+
+  await pressButton(page, 'Delete account');
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Delete everything');
+  await page.getByRole('button').getByRole('progressbar').waitFor();
+  await captureScreen(page, 'settings-delete-account-loading');
 });
 
 test('sync progress', async ({ page }) => {

@@ -6,14 +6,15 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 
-const COLOR_SCHEMES = ['dark', 'light'] as const;
 const MAX_ANIMATION_DURATION_MS = 400;
 const MIN_TOUCH_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
 
 async function listAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // AxeBuilder evaluates `axeSource` twice per audit, so a page that has axe gets an empty statement.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     // This rule is about scrolling with a desktop keyboard.
@@ -44,7 +45,10 @@ function listSmallControls(page: Page): Promise<string[]> {
 /** Saves the current screen in both themes. At phone size it also audits accessibility. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const deviceName = test.info().project.name;
-  for (const colorScheme of COLOR_SCHEMES) {
+  // The current theme comes first, which saves one render of every mounted screen.
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const colorSchemes = isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
+  for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(MAX_ANIMATION_DURATION_MS);
     await page.screenshot({
@@ -62,4 +66,14 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
   expect.soft(await listSmallControls(page), `small controls in ${name}`).toEqual([]);
+}
+
+/** Waits until `text` is visible, then captures the screen. */
+export async function captureOnText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).last().waitFor();
+  await captureScreen(page, name);
 }

@@ -39,7 +39,7 @@ async function configurePreview(page: Page): Promise<void> {
   }, getSetting('E2E_API_URL'));
 }
 
-async function launchApp(page: Page): Promise<void> {
+export async function launchApp(page: Page): Promise<void> {
   await page.evaluate(() => window.airmarkPreview.launchApp());
   await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
