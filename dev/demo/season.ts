@@ -1,4 +1,8 @@
-import { addMilliseconds, addMinutes, setHours, startOfDay, subDays } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 
 import type { Protocol } from '@/domain/protocols/protocol';
 import type {

@@ -1,5 +1,6 @@
 import { Dialog } from '@airmark/ui';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 
 import type { DatePickerProps } from '@/platform/date-picker/DatePicker';

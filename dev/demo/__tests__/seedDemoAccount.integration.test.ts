@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { withDatabaseClient } from '@dev/server/database';
 import { startTestServer, type TestServer } from '@dev/server/testServer';
