@@ -52,14 +52,18 @@ function extractBib(text: string): { fullName: string; bib: string | null } {
   return { fullName: text, bib: null };
 }
 
+export function endsWithRole(text: string): boolean {
+  return ROLE_WORDS.has(text.slice(text.lastIndexOf(' ') + 1).toLowerCase());
+}
+
 /** True for "Sam Reed captain" and "Sam Reed USA". In "Sam Pitcher", the word is the last name. */
 function endsWithRoleOrCode(fullName: string): boolean {
   const words = fullName.split(' ').filter(word => !isNameSuffix(word));
-  const isRole = ROLE_WORDS.has(words.at(-1)?.toLowerCase() ?? '');
-  return words.length > 2 && (isRole || TRAILING_CODE_PATTERN.test(words.join(' ')));
+  const text = words.join(' ');
+  return words.length > 2 && (endsWithRole(text) || TRAILING_CODE_PATTERN.test(text));
 }
 
-type LineOptions = {
+export type LineOptions = {
   nameOrder?: NameOrder;
   /** The rest of the list shows that a comma separates the two names of one athlete. */
   isCommaInsideName?: boolean;
@@ -77,7 +81,7 @@ export function parseAthleteLine(
   const names = splitName(fullName, nameOrder);
   if (names === null) return { reason: 'multipleNames' };
 
-  const result = validateParsedAthlete({ ...names, bib });
+  const result = validateParsedAthlete({ bib, ...names });
   const isAmbiguous = 'athlete' in result && !isCommaInsideName && hasAmbiguousComma(fullName);
   return isAmbiguous ? { reason: 'ambiguousComma' } : result;
 }

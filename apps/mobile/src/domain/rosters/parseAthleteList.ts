@@ -8,7 +8,7 @@ import {
 } from './athlete-list/pastedLines';
 import { splitRows } from './athlete-list/splitRows';
 import type { AthleteIdentity } from './athleteName';
-import { parseAthleteLine } from './parseAthleteLine';
+import { parseAthleteLine, type LineOptions } from './parseAthleteLine';
 import type { NameOrder } from './splitName';
 import type { LineErrorReason, LineResult } from './validateParsedAthlete';
 
@@ -25,19 +25,18 @@ export type AthleteList = {
   ignoredColumns: IgnoredColumn[];
 };
 
-function parseRow(
-  row: ClassifiedRow,
-  nameOrder: NameOrder,
-  isCommaInsideName: boolean,
-): LineResult {
+function parseRow(row: ClassifiedRow, options: Required<LineOptions>): LineResult {
   if (row.hasUnclosedQuote) return { reason: 'unclosedQuote' };
-  if (row.kind !== 'table') {
-    return parseAthleteLine(row.cells.filter(Boolean).join(', '), { nameOrder, isCommaInsideName });
-  }
+  if (row.kind !== 'table') return parseAthleteLine(row.cells.filter(Boolean).join(', '), options);
+  const { cells, headerCells, layout } = row;
+  if ('reason' in layout) return layout;
   // An unquoted delimiter inside a cell shifts every later cell to the wrong column.
-  const hasExtraCells =
-    row.headerCells.length > 0 && row.cells.slice(row.headerCells.length).some(Boolean);
-  return hasExtraCells ? { reason: 'extraCells' } : parseCells(row.cells, row.layout, nameOrder);
+  const hasExtraCells = headerCells.length > 0 && cells.slice(headerCells.length).some(Boolean);
+  if (hasExtraCells) return { reason: 'extraCells' };
+  // Two lists side by side repeat the heading of the name.
+  const nameIndex = layout.fullName ?? layout.firstName ?? 0;
+  const secondName = cells[headerCells.indexOf(headerCells[nameIndex] ?? '', nameIndex + 1)];
+  return secondName ? { reason: 'multipleNames' } : parseCells(cells, layout, options.nameOrder);
 }
 
 function listIgnoredColumns(rows: ClassifiedRow[]): IgnoredColumn[] {
@@ -73,11 +72,11 @@ export function parseAthleteList(text: string, nameOrder: NameOrder = 'firstLast
       list.titles.push(line);
       continue;
     }
-    const result = parseRow(row, nameOrder, isCommaInsideName);
+    const result = parseRow(row, { nameOrder, isCommaInsideName });
     if ('reason' in result) {
       list.errors.push({ ...line, reason: result.reason });
     } else {
-      list.athletes.push({ ...result.athlete, lineNumber: row.lineNumber });
+      list.athletes.push({ lineNumber: row.lineNumber, ...result.athlete });
       athleteRows.push(row);
     }
   }

@@ -20,9 +20,11 @@ export function isNameSuffix(word: string): boolean {
   return SUFFIX_PATTERN.test(word);
 }
 
-/** True for "Sam Reed" and "Reed, Sam", but not for the last names "Reed Jr." and "van Dijk". */
+/** True for "Sam Reed" and "Reed, Sam", but not for "Reed Jr.", "van Dijk" and "7 Reed". */
 export function isFullName(text: string): boolean {
-  const [firstWord = '', ...otherWords] = text.split(' ').filter(word => !isNameSuffix(word));
+  const [firstWord = '', ...otherWords] = text
+    .split(' ')
+    .filter(word => !isNameSuffix(word) && !/\d/.test(word));
   return otherWords.length > 0 && (text.includes(',') || !isNameParticle(firstWord));
 }
 

@@ -9,6 +9,8 @@ export type LineErrorReason =
   | 'unexpectedText'
   | 'multipleNames'
   | 'ambiguousComma'
+  | 'ambiguousNameColumns'
+  | 'ambiguousBibColumn'
   | 'nameTooLong'
   | 'bibTooLong'
   | 'unclosedQuote'

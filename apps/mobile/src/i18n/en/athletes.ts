@@ -34,8 +34,12 @@ export const athletes = {
   lineErrors: {
     missingName: 'A name is missing.',
     unexpectedText: 'Use only a name and a bib, like Maya Okafor #14.',
-    multipleNames: 'This looks like more than one name.',
-    ambiguousComma: 'What follows the comma may not be a first name.',
+    multipleNames: 'This looks like more than one name. Write one athlete on a line.',
+    ambiguousComma:
+      'What follows the comma may not be a first name. Write the name without a comma.',
+    ambiguousNameColumns:
+      'It isn’t clear which column is the name. Add a header row, like “Name, Team”, and keep one athlete on a line.',
+    ambiguousBibColumn: 'A number here may not be a bib. Add a header row, like “Bib, Name, Age”.',
     nameTooLong: `A first or last name can have up to ${MAX_NAME_LENGTH} characters.`,
     bibTooLong: `A bib can have up to ${MAX_BIB_LENGTH} characters.`,
     unclosedQuote: 'A quotation mark isn’t closed.',

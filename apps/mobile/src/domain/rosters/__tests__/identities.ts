@@ -18,3 +18,7 @@ export function formatIdentity({ firstName, lastName, bib }: AthleteIdentity) {
 export function parseIdentities(text: string, nameOrder?: NameOrder) {
   return parseAthleteList(text, nameOrder).athletes.map(formatIdentity);
 }
+
+export function listReasons(text: string) {
+  return parseAthleteList(text).errors.map(error => error.reason);
+}

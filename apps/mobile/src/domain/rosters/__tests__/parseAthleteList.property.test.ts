@@ -15,14 +15,15 @@ const athleteArbitrary = fc.record({
   bib: fc.stringMatching(/^\d{1,3}$/),
 });
 
+// A bib in its own column has "#", because random numbers can look like ranks or ages.
 const lineFormArbitrary = fc.constantFrom<(athlete: AthleteIdentity) => string>(
   ({ firstName, lastName, bib }) => `${bib} ${firstName} ${lastName}`,
   ({ firstName, lastName, bib }) => `#${bib} ${lastName}, ${firstName}`,
   ({ firstName, lastName, bib }) => `• ${firstName}\u00a0${lastName} (${bib})`,
-  ({ firstName, lastName, bib }) => `7. ${firstName} ${lastName}, ${bib}`,
-  ({ firstName, lastName, bib }) => `${lastName}, ${firstName}, ${bib}`,
-  ({ firstName, lastName, bib }) => `${bib}\t${firstName} ${lastName}`,
-  ({ firstName, lastName, bib }) => `"${lastName}, ${firstName}";${bib}`,
+  ({ firstName, lastName, bib }) => `7. ${firstName} ${lastName}, #${bib}`,
+  ({ firstName, lastName, bib }) => `${lastName}, ${firstName}, #${bib}`,
+  ({ firstName, lastName, bib }) => `#${bib}\t${firstName} ${lastName}`,
+  ({ firstName, lastName, bib }) => `"${lastName}, ${firstName}";#${bib}`,
 );
 
 const malformedLineArbitrary = fc.string({

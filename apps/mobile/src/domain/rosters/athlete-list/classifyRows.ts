@@ -1,22 +1,23 @@
 import { groupByKey } from '@/domain/history/groupByKey';
 
 import { isFullName, isNameSuffix } from '../splitName';
+import { classifyCell } from './classifyCell';
 import type { ColumnLayout } from './columnLayout';
-import { classifyCell, inferLayouts, isCategory } from './inferLayouts';
-import { isListForm } from './majority';
+import { inferLayout, type LayoutResult } from './inferLayout';
+import { hasMajority, isListForm } from './majority';
 import { parseHeader } from './parseHeader';
 import { isCsvRow, type PastedRow } from './splitRows';
 
 /** A `written` row is a name as people write it, and a `table` row has spreadsheet columns. */
 export type ClassifiedRow = PastedRow &
-  ({ kind: 'title' | 'written' } | { kind: 'table'; layout: ColumnLayout; headerCells: string[] });
+  ({ kind: 'title' | 'written' } | { kind: 'table'; layout: LayoutResult; headerCells: string[] });
 
 const MAX_TITLE_ROW_COUNT = 5;
 const TITLE_PATTERN =
   /:$|(^| )(athletes|boys|coach|girls|lineup|name|players|report|roster|school|season|squad|team|totals?|varsity)([ :]|$)/i;
 const SECTION_LABEL_PATTERN = /^(grade|group|heat|page|wave) (\d+( of \d+)?|[a-z])$/i;
 const SUMMARY_LABEL_PATTERN = /^(average|mean|totals?):?$/i;
-const LAST_FIRST_BIB_PATTERN = /^ *[^\d ,]+, [^\d,]+, #?\d+ *$/;
+const LAST_FIRST_PREFIX_PATTERN = /^\s*[^\d\s,@"]+,\s[^\d,@]+,/;
 
 function isTitle(row: PastedRow): boolean {
   const [cell = '', ...otherCells] = row.cells.filter(Boolean);
@@ -24,91 +25,68 @@ function isTitle(row: PastedRow): boolean {
   return otherCells.length === 0 && (TITLE_PATTERN.test(cell) || SECTION_LABEL_PATTERN.test(cell));
 }
 
-/** Removes each header, and gives its layout to the rows below it that have the same delimiter. */
+/** A header with commas also applies to rows with tabs, because a phone keyboard has no tab key. */
+function matchesHeader({ delimiter }: PastedRow, header: PastedRow): boolean {
+  return delimiter !== null && (delimiter === header.delimiter || header.delimiter === ',');
+}
+
+/** Removes each header, and gives its layout to the rows below it. */
 function applyHeaders(rows: PastedRow[]): ClassifiedRow[] {
   const layouts = rows.map(row => parseHeader(row.cells));
   const firstHeaderIndex = layouts.findIndex(layout => layout !== null);
   const titleRowCount = firstHeaderIndex <= MAX_TITLE_ROW_COUNT ? firstHeaderIndex : 0;
-  const classifiedRows: ClassifiedRow[] = [];
   let header: (PastedRow & { layout: ColumnLayout }) | undefined;
 
-  for (const [index, row] of rows.entries()) {
+  return rows.flatMap<ClassifiedRow>((row, index) => {
     const layout = layouts[index];
     if (layout) {
       header = { ...row, layout };
-    } else if (index < titleRowCount || isTitle(row)) {
-      classifiedRows.push({ ...row, kind: 'title' });
-    } else if (row.delimiter !== null && row.delimiter === header?.delimiter) {
-      classifiedRows.push({
-        ...row,
-        kind: 'table',
-        layout: header.layout,
-        headerCells: header.cells,
-      });
-    } else {
-      classifiedRows.push({ ...row, kind: 'written' });
+      return [];
     }
-  }
-  return classifiedRows;
+    if (index < titleRowCount || isTitle(row)) return { kind: 'title', ...row };
+    if (!header || !matchesHeader(row, header)) return { kind: 'written', ...row };
+    return { kind: 'table', layout: header.layout, headerCells: header.cells, ...row };
+  });
 }
 
-/** Tells "Maya,Okafor" in a CSV file from "Okafor, Maya" and "Reed, Sam, Jr.". */
+/** In "Okafor, Maya, F, 14", the first comma is inside the name, as it is in "Okafor, Maya". */
+function joinLastFirstCells(row: ClassifiedRow): ClassifiedRow {
+  if (row.delimiter !== ',' || !LAST_FIRST_PREFIX_PATTERN.test(row.text)) return row;
+  return { ...row, cells: [row.cells.slice(0, 2).join(', '), ...row.cells.slice(2)] };
+}
+
+/** Tells "Maya,Okafor" in a CSV file and "Sam Reed, 7, QB" from "Reed, Sam" and "Sam Reed, Jr.". */
 function hasColumns(row: ClassifiedRow, isCsv: boolean): boolean {
   const cells = row.cells.filter(Boolean);
   if (row.kind !== 'written' || row.hasUnclosedQuote || cells.length < 2) return false;
   if (row.delimiter !== ',' || (isCsv && isCsvRow(row))) return true;
-  if (LAST_FIRST_BIB_PATTERN.test(row.text)) return false;
+  if (cells.some(isNameSuffix)) return false;
+  const kinds = cells.map(classifyCell);
+  const name = cells[kinds.indexOf('text')] ?? '';
   return (
-    cells.length > 2 &&
-    !cells.some(isNameSuffix) &&
-    cells.some(cell => classifyCell(cell) !== 'name')
+    (kinds.includes('number') || kinds.includes('data')) && (isCsvRow(row) || isFullName(name))
   );
 }
 
-/** "Okafor, Maya, F, 14" starts with the last name, as "Okafor, Maya" does. */
-function orderNameColumns(row: PastedRow, layout: ColumnLayout): ColumnLayout {
-  const startsWithLastName = row.delimiter === ',' && !isCsvRow(row);
-  return startsWithLastName
-    ? { ...layout, firstName: layout.lastName, lastName: layout.firstName }
-    : layout;
+function applyInferredLayout(rows: PastedRow[]): ClassifiedRow[] {
+  const layout = inferLayout(rows.map(row => row.cells));
+  return rows.map(row => ({ layout, headerCells: [], ...row, kind: 'table' }));
 }
 
-/** A lone row such as "Maya Okafor; Sam Reed" lists athletes, not one athlete's columns. */
-function isInlineList(tableRows: [PastedRow, ...PastedRow[]]): boolean {
-  return tableRows.length === 1 && tableRows[0].cells.filter(Boolean).every(isFullName);
-}
-
-function applyInferredLayouts(rows: ClassifiedRow[]): ClassifiedRow[] {
-  const isCsv = isListForm(rows, isCsvRow);
-  const tables = groupByKey(
-    rows.filter(row => hasColumns(row, isCsv)),
-    row => row.delimiter ?? '',
-  ).filter(tableRows => !isInlineList(tableRows));
-  const layoutsByRow = new Map<ClassifiedRow, ColumnLayout | undefined>();
-  for (const tableRows of tables) {
-    const layouts = inferLayouts(tableRows.map(row => row.cells));
-    tableRows.forEach((row, index) => layoutsByRow.set(row, layouts[index]));
-  }
-  return rows.map(row => {
-    const layout = layoutsByRow.get(row);
-    return layout
-      ? { ...row, kind: 'table', layout: orderNameColumns(row, layout), headerCells: [] }
-      : row;
-  });
-}
-
-/** Whether most written rows are "Last, First", and not two athletes or an athlete and a team. */
+/** Whether at least half of the written rows are like "Reed, Sam", which has only one reading. */
 export function isLastFirstList(rows: ClassifiedRow[]): boolean {
   const cellsByRow = rows
     .filter(row => row.kind === 'written')
     .map(row => row.cells.filter(Boolean));
-  return (
-    isListForm(cellsByRow, cells => cells.length > 1 && !cells.every(isFullName)) &&
-    !isCategory(cellsByRow.flatMap(cells => cells[1] ?? []))
-  );
+  return !hasMajority(cellsByRow, ([cell = '', nextCell]) => !nextCell || isFullName(cell));
 }
 
 /** Decides how each row is read. Header rows are not returned. */
-export function classifyRows(rows: PastedRow[]): ClassifiedRow[] {
-  return applyInferredLayouts(applyHeaders(rows));
+export function classifyRows(pastedRows: PastedRow[]): ClassifiedRow[] {
+  const rows = applyHeaders(pastedRows);
+  const isCsv = isListForm(rows, isCsvRow);
+  const columnRows = rows.map(joinLastFirstCells).filter(row => hasColumns(row, isCsv));
+  const tables = groupByKey(columnRows, row => `${row.delimiter}${row.cells.length}`);
+  const rowsByLine = new Map(tables.flatMap(applyInferredLayout).map(row => [row.lineNumber, row]));
+  return rows.map(row => rowsByLine.get(row.lineNumber) ?? row);
 }

@@ -27,7 +27,7 @@ export function parseCells(
   if (layout.fullName === undefined) {
     const firstName = getCell(cells, layout.firstName);
     const lastName = getCell(cells, layout.lastName);
-    return validateParsedAthlete({ ...assignNames(firstName, lastName, nameOrder), bib });
+    return validateParsedAthlete({ bib, ...assignNames(firstName, lastName, nameOrder) });
   }
 
   const result = parseAthleteLine(getCell(cells, layout.fullName), {

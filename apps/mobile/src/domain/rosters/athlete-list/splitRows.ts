@@ -15,8 +15,6 @@ export type PastedRow = PastedLine & {
   delimiter: string | null;
   cells: string[];
   hasUnclosedQuote: boolean;
-  /** More than 1 if a quoted cell contains line breaks. */
-  lineCount: number;
 };
 
 function splitCells(
@@ -45,14 +43,14 @@ function chooseDelimiter(text: string, previousRow: PastedRow | undefined): stri
   return DELIMITERS.find(delimiter => unquotedText.includes(delimiter)) ?? null;
 }
 
-function splitRow(line: PastedLine, previousRow: PastedRow | undefined): PastedRow {
-  const delimiter = chooseDelimiter(line.text, previousRow);
+function splitRow({ lineNumber, text }: PastedLine, previousRow?: PastedRow): PastedRow {
+  const delimiter = chooseDelimiter(text, previousRow);
   // Without a delimiter or an escaped quote, a quote belongs to the name: "Bobby" Smith.
-  const content =
-    delimiter === null && !line.text.includes('""')
-      ? { cells: [normalizeEntry(line.text)], hasUnclosedQuote: false }
-      : splitCells(line.text, delimiter ?? ',');
-  return { ...line, ...content, delimiter, lineCount: 1 };
+  const { cells, hasUnclosedQuote } =
+    delimiter === null && !text.includes('""')
+      ? { cells: [normalizeEntry(text)], hasUnclosedQuote: false }
+      : splitCells(text, delimiter ?? ',');
+  return { lineNumber, text, delimiter, cells, hasUnclosedQuote };
 }
 
 /**
@@ -69,8 +67,9 @@ function extendRow(
   const text = rowLines.map(line => line.text).join('\n');
   const extendedRow = splitRow({ lineNumber: row.lineNumber, text }, previousRow);
   const minCellCount = Math.max(2, previousRow?.cells.length ?? 0);
-  if (extendedRow.hasUnclosedQuote || extendedRow.cells.length < minCellCount) return row;
-  return { ...extendedRow, lineCount: rowLines.length };
+  return extendedRow.hasUnclosedQuote || extendedRow.cells.length < minCellCount
+    ? row
+    : extendedRow;
 }
 
 export function splitRows(lines: PastedLine[]): PastedRow[] {
@@ -84,7 +83,7 @@ export function splitRows(lines: PastedLine[]): PastedRow[] {
       row = extendRow(row, lines.slice(index + 1, index + MAX_LINES_PER_ROW), previousRow);
     }
     rows.push(row);
-    nextIndex = index + row.lineCount;
+    nextIndex = index + row.text.split('\n').length;
   }
   return rows;
 }
