@@ -1,4 +1,4 @@
-const PLACEHOLDER_PATTERN = /^(#?n\/a|#\S+[!?]|none|null|tba|tbc|tbd|[-?]*)$/i;
+const PLACEHOLDER_PATTERN = /^(# ?)?(n\/a|none|null|tba|tbc|tbd|[-?]*)$|^#\S+[!?]$/i;
 
 /** True for empty text, and for text that stands for a missing value, such as "TBD" or "#REF!". */
 export function isPlaceholder(text: string): boolean {

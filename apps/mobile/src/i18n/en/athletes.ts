@@ -36,7 +36,7 @@ export const athletes = {
     unexpectedText: 'Use only a name and a bib, like Maya Okafor #14.',
     multipleNames: 'This looks like more than one name. Write one athlete on a line.',
     ambiguousComma:
-      'What follows the comma may not be a first name. Write the name without a comma.',
+      'What follows the comma may not be a first name. Keep only the name, like Maya Okafor.',
     ambiguousNameColumns:
       'It isn’t clear which column is the name. Add a header row, like “Name, Team”, and keep one athlete on a line.',
     ambiguousBibColumn: 'A number here may not be a bib. Add a header row, like “Bib, Name, Age”.',

@@ -21,8 +21,8 @@ export function parseCells(
   layout: ColumnLayout,
   nameOrder: NameOrder,
 ): LineResult {
-  const bibCell = removeBibPrefix(getCell(cells, layout.bib)).replace(ZERO_FRACTION_PATTERN, '');
-  const bib = isPlaceholder(bibCell) ? null : bibCell;
+  const bibCell = getCell(cells, layout.bib).replace(ZERO_FRACTION_PATTERN, '');
+  const bib = isPlaceholder(bibCell) ? null : removeBibPrefix(bibCell);
 
   if (layout.fullName === undefined) {
     const firstName = getCell(cells, layout.firstName);
