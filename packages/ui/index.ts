@@ -29,6 +29,7 @@ export { PageTitle } from './layout/PageTitle';
 export { Screen } from './layout/Screen';
 export { ScreenList, ScreenScrollView } from './layout/ScreenContent';
 export { TopBar, type TopBarProps } from './layout/TopBar';
+export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 export { ListGroup, ListGroupItem } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';
 export { SectionHeader } from './lists/SectionHeader';

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../display/Text';
-
-/** In points at the default text size. In a narrower window a long word would break. */
-const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 type PageTitleProps = { title: string; subtitle?: string; action?: ReactNode; className?: string };
 
@@ -14,8 +12,8 @@ export function PageTitle({
   action,
   className = '',
 }: PageTitleProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale < MIN_WIDTH_FOR_LARGE_TITLE ? 'headline' : 'title';
+  // In a narrow window a long word would break at the `title` size.
+  const variant = useIsNarrowWindow() ? 'headline' : 'title';
   return (
     <View className={`flex-row items-center gap-3 pt-1.5 ${className}`}>
       <View className="flex-1 gap-0.5">

@@ -1,4 +1,4 @@
-import { IconButton, ListGroupItem, ListRow, Sparkline } from '@airmark/ui';
+import { IconButton, ListGroupItem, ListRow, Sparkline, useIsNarrowWindow } from '@airmark/ui';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,8 +14,6 @@ import type { RosterTrend } from '@/domain/history/trends';
 import type { Athlete } from '@/domain/records/records';
 import { formatAthleteName } from '@/domain/rosters/athleteName';
 import { useMetricFormat } from '@/hooks/useMetricFormat';
-
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 type TrendRowProps = { athlete: Athlete; trend: RosterTrend | null | undefined };
 

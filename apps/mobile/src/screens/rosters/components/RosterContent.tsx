@@ -1,4 +1,4 @@
-import { Button, PageTitle, ScreenScrollView, StatusView } from '@airmark/ui';
+import { Button, PageTitle, ScreenScrollView, StatusView, useIsNarrowWindow } from '@airmark/ui';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,7 +9,6 @@ import { View } from 'react-native';
 
 import type { Athlete, Roster } from '@/domain/records/records';
 
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { useRosterOverview } from '../useRosterOverview';
 import { AthleteList } from './AthleteList';
 

@@ -1,4 +1,4 @@
-import { Badge, ListRow, Tile } from '@airmark/ui';
+import { Badge, ListRow, Tile, useIsNarrowWindow } from '@airmark/ui';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
@@ -8,7 +8,6 @@ import { AthleteName } from '@/components/athletes/AthleteName';
 import { BibTile } from '@/components/athletes/BibTile';
 import type { PreviewRow, SkipReason } from '@/domain/rosters/importPreview';
 
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { formatExcerpt } from './formatExcerpt';
 
 type PreviewListRowProps = { row: PreviewRow; onPress: () => void };
