@@ -1,6 +1,9 @@
-import { Screen, ScreenScrollView, StatusView } from '@airmark/ui';
+import { Button, Screen, ScreenScrollView, StatusView } from '@airmark/ui';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLeaveScreen } from '@/hooks/useLeaveScreen';
 
 import { NavigationBar } from './NavigationBar';
 
@@ -8,10 +11,14 @@ type MissingRecordScreenProps = { icon: LucideIcon; title: string; message: stri
 
 /** Replaces a screen whose record was deleted while it was open. */
 export function MissingRecordScreen(props: MissingRecordScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const leaveScreen = useLeaveScreen();
   return (
     <Screen header={<NavigationBar />}>
       <ScreenScrollView>
-        <StatusView tone="neutral" {...props} />
+        <StatusView tone="neutral" {...props}>
+          <Button label={t('common.goBack')} onPress={leaveScreen} />
+        </StatusView>
       </ScreenScrollView>
     </Screen>
   );

@@ -113,6 +113,15 @@ describe('the roster', () => {
 
     expect(screen.getByText('This roster was deleted')).toBeOnTheScreen();
   });
+
+  it('offers the way back to Rosters after another phone deletes it', async () => {
+    const app = await renderRosterDetail();
+    await pullRemoteRecords(app, { rosters: [{ ...varsity, ...TOMBSTONE }] });
+
+    await pressButton('Go back');
+
+    expect(screen.getByText('1 roster · 0 athletes')).toBeOnTheScreen();
+  });
 });
 
 describe('a roster created from Session Setup', () => {
