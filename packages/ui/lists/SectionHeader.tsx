@@ -7,8 +7,8 @@ type SectionHeaderProps = { title: string; action?: ReactNode; className?: strin
 
 export function SectionHeader({ title, action, className = '' }: SectionHeaderProps): ReactElement {
   return (
-    <View className={`min-h-8 flex-row items-center justify-between gap-2 pl-1 ${className}`}>
-      <Text role="heading" variant="overline" color="muted" className="shrink">
+    <View className={`flex-row items-center justify-between gap-2 pl-1 ${className}`}>
+      <Text role="heading" variant="overline" color="muted" className="shrink py-2">
         {title}
       </Text>
       {action}

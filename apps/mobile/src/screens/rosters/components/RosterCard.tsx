@@ -19,7 +19,7 @@ function TeamTrend({ trend: { protocol, metric, teamMeans } }: TeamTrendProps): 
   const { formatParts } = useMetricFormat();
   return (
     <View className="mt-3 gap-1">
-      <Text variant="overline" color="muted" numberOfLines={1}>
+      <Text variant="overline" color="muted">
         {t(`rosters.teamMean.${metric}`, { protocol: getShortName(protocol) })}
       </Text>
       <View className="flex-row items-center justify-between gap-3">

@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,13 +21,18 @@ export function AthleteFields({
   autoFocus,
 }: AthleteFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const nameProps = {
     ...NAME_INPUT_PROPS,
     control,
     enterKeyHint: 'next',
     submitBehavior: 'submit',
   } as const;
-  const optionalProps = { control, placeholder: t('athletes.form.optional'), className: 'flex-1' };
+  const optionalProps = {
+    control,
+    placeholder: t('athletes.form.optional'),
+    className: isNarrow ? undefined : 'flex-1',
+  };
 
   return (
     <>
@@ -43,7 +49,7 @@ export function AthleteFields({
         label={t('athletes.form.lastName')}
         onSubmitEditing={() => setFocus('bib')}
       />
-      <View className="flex-row gap-3">
+      <View className={isNarrow ? 'gap-3.5' : 'flex-row gap-3'}>
         <FormTextField
           {...optionalProps}
           {...BIB_INPUT_PROPS}
