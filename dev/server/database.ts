@@ -41,10 +41,11 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   });
 }
 
+/** Close all clients first. `WITH (FORCE)` would fail for an ordinary role while autovacuum runs. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   await withDatabaseClient(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), client =>
-    client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`),
+    client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`),
   );
 }
 
