@@ -31,7 +31,7 @@ export { ScreenList, ScreenScrollView } from './layout/ScreenContent';
 export { TopBar, type TopBarProps } from './layout/TopBar';
 export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 export { ListGroup, ListGroupItem } from './lists/ListGroup';
-export { ListRow } from './lists/ListRow';
+export { ListRow, MAX_ROW_FONT_SCALE } from './lists/ListRow';
 export { SectionHeader } from './lists/SectionHeader';
 export { SwipeToDelete } from './lists/SwipeToDelete';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';

@@ -5,6 +5,9 @@ import { Pressable, View, type AccessibilityProps } from 'react-native';
 import { Icon } from '../display/Icon';
 import { Text, type TextColor } from '../display/Text';
 
+/** At a larger scale, a long word breaks between a tile and a chevron on a 360 pt phone. */
+export const MAX_ROW_FONT_SCALE = 1.5;
+
 const ROW_CLASS_NAME = 'min-h-14.5 flex-row items-center gap-3 px-4 py-2';
 
 type ListRowProps = AccessibilityProps & {
@@ -38,14 +41,19 @@ export function ListRow({
       {leading}
       <View className="flex-1">
         {typeof title === 'string' ? (
-          <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          <Text
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={4}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : (
           title
         )}
         {subtitle ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,4 +1,4 @@
-import { Text, type TextColor } from '@airmark/ui';
+import { MAX_ROW_FONT_SCALE, Text, type TextColor } from '@airmark/ui';
 import type { ReactElement } from 'react';
 
 import type { AthleteIdentity } from '@/domain/rosters/athleteName';
@@ -9,12 +9,18 @@ type AthleteNameProps = { athlete: AthleteIdentity; color?: TextColor; showsBib?
 export function AthleteName({ athlete, color, showsBib = false }: AthleteNameProps): ReactElement {
   const { firstName, lastName, bib } = athlete;
   return (
-    <Text color={color} numberOfLines={2}>
+    <Text color={color} numberOfLines={4} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
       {firstName && lastName ? `${firstName} ` : null}
-      <Text color={color} className="font-bold">
+      <Text color={color} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE} className="font-bold">
         {lastName || firstName}
       </Text>
-      {showsBib && bib !== null && <Text variant="caption" color="muted">{` #${bib}`}</Text>}
+      {showsBib && bib !== null && (
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        >{` #${bib}`}</Text>
+      )}
     </Text>
   );
 }
