@@ -88,7 +88,7 @@ test('8. Athlete cycling', async ({ page }) => {
 
   for (let position = 1; position <= 60; position += 1) {
     await expect(page.getByText(`Athlete ${position} of 60`)).toBeVisible();
-    await pressSessionButton(page, /^Next: /);
+    await pressButton(page, /^Next: /);
   }
 
   await expect(page.getByText('Athlete 1 of 60')).toBeVisible();

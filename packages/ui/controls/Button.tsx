@@ -51,7 +51,7 @@ type ButtonProps = {
   isIconOnly?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Accepts three or more rapid taps inside a `DoubleTapGuard`. */
+  /** Inside a `DoubleTapGuard`, a tap on this button does not block the next tap. */
   isRepeatable?: boolean;
   accessibilityLabel?: string;
   numberOfLines?: number;

@@ -19,18 +19,22 @@ type AthleteControlsProps = {
   currentSet: CurrentSet;
   ownerId: string | undefined;
   isSetComplete: boolean;
+  hasJumps: boolean;
 };
 
 export const AthleteControls = memo(function AthleteControls({
   currentSet,
   ownerId,
   isSetComplete,
+  hasJumps,
 }: AthleteControlsProps): ReactElement {
   const { t } = useTranslation();
   const { liveSession } = useAccount();
   const { isNarrow } = useLiveLayout();
   const save = useSave();
   const nextAthlete = useNextAthlete(currentSet);
+  // Rapid taps past athletes who have not jumped are deliberate, unlike those that close a set.
+  const isCycling = !hasJumps && !isSetComplete;
 
   function redoWithUndo(): void {
     const discardedSet = redoSet(liveSession);
@@ -60,7 +64,7 @@ export const AthleteControls = memo(function AthleteControls({
           isIconOnly
           icon={ChevronLeft}
           label={t('live.controls.previous')}
-          isRepeatable
+          isRepeatable={isCycling}
           onPress={() => save(() => selectPreviousAthlete(liveSession))}
         />
       )}
@@ -72,7 +76,7 @@ export const AthleteControls = memo(function AthleteControls({
             ? t('live.controls.next', { name: formatAthleteName(nextAthlete) })
             : t('live.controls.nextSet')
         }
-        isRepeatable
+        isRepeatable={isCycling}
         onPress={() => save(() => selectNextAthlete(liveSession))}
       />
     </View>

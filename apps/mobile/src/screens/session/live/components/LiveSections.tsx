@@ -66,6 +66,7 @@ export function ControlsSection({ openOverlay }: SectionProps): ReactElement {
       <AthleteControls
         currentSet={view.currentSet}
         ownerId={view.athlete?.id}
+        hasJumps={view.jumps.length > 0}
         isSetComplete={isSetComplete}
       />
     </>
