@@ -12,6 +12,8 @@ type ChipProps = {
   isSelected?: boolean;
   /** Shows a chevron, for a chip that opens a picker. */
   hasMenu?: boolean;
+  /** Has less padding, for chips that are stretched to share a row. */
+  isCompact?: boolean;
   leading?: ReactNode;
   accessibilityLabel?: string;
 };
@@ -23,6 +25,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   hasMenu = false,
+  isCompact = false,
   leading,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
@@ -36,7 +39,7 @@ export function Chip({
       className="min-h-11 max-w-full min-w-11 shrink justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${isSelected ? 'bg-foreground' : 'bg-surface'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full ${isCompact ? 'px-1.5' : 'px-3'} ${isSelected ? 'bg-foreground' : 'bg-surface'}`}
       >
         {leading}
         <Text

@@ -1,4 +1,4 @@
-import { Chip } from '@airmark/ui';
+import { Chip, useIsNarrowWindow } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,8 @@ type PeriodPickerProps = { period: Period; onChange: (period: Period) => void };
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
+  // Four quarters and their gaps exceed a row, so the six chips wrap into two rows of three.
+  const chipClassName = useIsNarrowWindow() ? 'grow basis-1/4' : 'grow';
   return (
     <>
       <View
@@ -21,8 +23,9 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
         className="-my-1 flex-row flex-wrap gap-x-1.5"
       >
         {PERIOD_KINDS.map(kind => (
-          <View key={kind} className="grow">
+          <View key={kind} className={chipClassName}>
             <Chip
+              isCompact
               role="radio"
               label={t(`charts.periods.short.${kind}`)}
               accessibilityLabel={t(`charts.periods.long.${kind}`)}
