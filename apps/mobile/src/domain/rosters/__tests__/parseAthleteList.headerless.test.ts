@@ -71,8 +71,6 @@ describe('a table without a header', () => {
   });
 
   it.each([
-    ['ranks', '1\tMaya Okafor\n2\tSam Reed'],
-    ['ranks that are aligned with spaces', '1    Maya Okafor\n2    Sam Reed'],
     ['ages', 'Maya Okafor\t15\nSam Reed\t18'],
     ['ages after a comma', 'Maya Okafor, 16\nSam Reed, 17'],
     ['ages after "Last, First"', 'Okafor, Maya, 16\nReed, Sam, 17'],
@@ -82,10 +80,12 @@ describe('a table without a header', () => {
     expect(listReasons(text)).toEqual(['ambiguousBibColumn', 'ambiguousBibColumn']);
   });
 
-  it('does not take the ranks of a long list for bibs', () => {
-    const text = [3, 8, 1, 6, 2, 7, 5, 4].map(rank => `${rank}\tSam Reed`).join('\n');
-
-    expect(parseIdentities(text)).toEqual([]);
+  it.each([
+    '1\tMaya Okafor\n2\tSam Reed',
+    '1    Maya Okafor\n2    Sam Reed',
+    'Maya\tOkafor\t1\nSam\tReed\t2',
+  ])('reads the consecutive bibs of %j', text => {
+    expect(parseAthleteList(text).athletes.map(athlete => athlete.bib)).toEqual(['1', '2']);
   });
 
   it.each([

@@ -12,8 +12,8 @@ type Column = { index: number; cells: string[]; kind: CellKind };
 
 const MIN_ROWS_PER_TEAM = 3;
 const MIN_AGE = 5;
-const MAX_AGE_SPAN = 5;
-const MIN_RACE_BIB = 100;
+const MAX_AGE = 99;
+const MAX_AGE_SPAN = 3;
 const MARKED_BIB_PATTERN = /^(#|0\d)/;
 
 function listColumns(rows: string[][]): Column[] {
@@ -63,15 +63,21 @@ function findNameColumns(columns: Column[]): ColumnLayout | null {
   return { firstName: first.index, lastName: second.index };
 }
 
-/** Ranks, ages and grades repeat or lie close together. "#3", "03" and 101, 102, 103 are bibs. */
-function hasBibs({ cells }: Column): boolean {
-  if (cells.map(classifyCell).includes('text')) return false;
-  const numbers = cells.map(Number).filter(Number.isInteger);
-  if (numbers.length < 2 || cells.some(cell => MARKED_BIB_PATTERN.test(cell))) return true;
+/** A number before the name is a bib, as in "14 Maya Okafor". */
+function mayHaveAges({ index, cells }: Column): boolean {
+  const numbers = cells.map(Number);
   const min = Math.min(...numbers);
-  const span = Math.max(...numbers) - min;
-  const isDense = span <= cells.length || (min >= MIN_AGE && span <= MAX_AGE_SPAN);
-  return new Set(cells).size === cells.length && (!isDense || min >= MIN_RACE_BIB);
+  const max = Math.max(...numbers);
+  return (
+    index > 0 && cells.length > 1 && min >= MIN_AGE && max <= MAX_AGE && max - min <= MAX_AGE_SPAN
+  );
+}
+
+function hasBibs(column: Column): boolean {
+  const { cells } = column;
+  if (cells.map(classifyCell).includes('text')) return false;
+  if (cells.some(cell => MARKED_BIB_PATTERN.test(cell))) return true;
+  return new Set(cells).size === cells.length && !mayHaveAges(column);
 }
 
 /** Returns the layout of a table that has no header, or the reason why it needs one. */
