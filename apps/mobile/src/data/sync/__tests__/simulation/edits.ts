@@ -11,6 +11,8 @@ export const EDIT_NAMES = [
   'deleteJump',
   'undoDeletion',
   'deleteAthlete',
+  'endSession',
+  'deleteSession',
   'changeSettings',
 ] as const;
 
@@ -34,8 +36,9 @@ export function applyEdit(
   { name, selector }: { name: (typeof EDIT_NAMES)[number]; selector: number },
   stepNumber: number,
 ) {
-  const { athletes, sets, jumps } = listVisibleRecords(database);
+  const { athletes, sessions, sets, jumps } = listVisibleRecords(database);
   const athlete = selectElement(athletes, selector + 1);
+  const session = selectElement(sessions, selector);
   const set = selectElement(sets, selector);
   const jump = selectElement(jumps, selector);
 
@@ -62,6 +65,12 @@ export function applyEdit(
       break;
     case 'deleteAthlete':
       if (athlete && athletes.length > 1) database.athletes.delete(athlete.id);
+      break;
+    case 'endSession':
+      if (session) database.sessions.update(session.id, { state: 'ended' });
+      break;
+    case 'deleteSession':
+      if (session && sessions.length > 1) database.sessions.delete(session.id);
       break;
     case 'changeSettings':
       updateSettings(database, { soundOn: selector % 2 === 0 });
