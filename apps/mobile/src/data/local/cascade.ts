@@ -6,13 +6,13 @@ import { getParentId, listChildRelations, listParentRelations } from './relation
 import { buildCascadedVersion, isCascadedTombstone } from './versions';
 
 /**
- * Carries a deletion one level down, and takes it back when another phone's write has restored the
- * parent or moved it away from the deleted ancestor.
+ * Propagates a deletion to the parent's children, and reverts that when a later write has restored
+ * the parent or moved it away from the deleted ancestor.
  */
 type Cascade = {
   /** Tombstones the record if a parent is deleted, and clears a cascaded tombstone if none is. */
   updateRecord: (type: RecordType, id: string) => void;
-  /** Calls `updateRecord` for the children of `parent`, and yields after each. */
+  /** Calls `updateRecord` for each child whose `deletedAt` differs from `parent`'s, and yields. */
   updateChildren: (parent: TypedRecord) => Generator<void, void>;
 };
 

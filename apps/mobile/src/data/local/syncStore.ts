@@ -77,7 +77,8 @@ export function createSyncStore(
 
   /**
    * Runs before the pushed entries are removed and the cursor advances, so that it is repeated after
-   * a kill. The children of a pulled tombstone are left to the phone that pushed it.
+   * a kill. The children of a pulled tombstone are left to the phone that pushed it. A pulled
+   * undeleted record is never tombstoned, or phones that disagree on its parent would not converge.
    */
   function* cascadeDeletions(changes: Change[], results: PushResult[]): Generator<void, void> {
     for (const change of changes) {
@@ -88,7 +89,10 @@ export function createSyncStore(
     }
     for (const result of results) {
       const entry = findPushedEntry(result);
-      if (entry) yield* cascade.updateChildren(entry);
+      // Other phones never see a rejected write, so they would undo its cascade.
+      if (entry === undefined || result.status === 'rejected') continue;
+      cascade.updateRecord(entry.type, entry.record.id);
+      yield* cascade.updateChildren(entry);
       yield;
     }
   }

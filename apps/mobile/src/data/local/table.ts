@@ -66,7 +66,7 @@ export function createTable<T extends SyncFields>(
   function savePatch(id: string, patch: Partial<RecordFields<T>> | { deletedAt: null }): T {
     const previous = getPreviousVersion(id);
     if (previous === undefined) throw new Error(`No ${type} has id ${id}`);
-    // The new version has no cascade mark, so a tombstone kept in it could never be taken back.
+    // The new version has no cascade mark, so no cascade could clear a tombstone kept in it.
     const deletedAt = isCascadedTombstone(previous) ? null : previous.deletedAt;
     return saveRecord({ ...previous, deletedAt, ...patch, id, ...buildVersionFields(previous) });
   }

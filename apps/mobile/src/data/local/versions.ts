@@ -16,21 +16,33 @@ export function computeUpdatedAt(nowMs: number, previous: SyncFields | undefined
   return new Date(Math.max(nowMs, minUpdatedAtMs)).toISOString();
 }
 
-/** The result beats `previous`, and loses to any edit of `previous` on another phone. */
+/** How many versions cascades have written since the record's last edit. */
+function getCascadeCount({ changeId }: SyncFields): number {
+  if (!changeId.startsWith(CASCADE_CHANGE_ID_PREFIX)) return 0;
+  return Number(changeId.split('-')[3]);
+}
+
+/**
+ * The result beats `previous`, and loses to any concurrent edit: `updatedAt` stays 1 ms after the
+ * last edit's, and `changeId` is `00000000-0000-0000-<cascade count>-<random>`.
+ */
 export function buildCascadedVersion(
   previous: SyncFields,
   deletedAt: Timestamp | null,
   randomId: string,
 ): SyncFields {
+  const previousCount = getCascadeCount(previous);
+  const updatedAtMs = Date.parse(previous.updatedAt) + (previousCount === 0 ? 1 : 0);
+  const countDigits = String(previousCount + 1).padStart(4, '0');
   return {
     ...previous,
     deletedAt,
-    updatedAt: new Date(Date.parse(previous.updatedAt) + 1).toISOString(),
-    changeId: CASCADE_CHANGE_ID_PREFIX + randomId.slice(CASCADE_CHANGE_ID_PREFIX.length),
+    updatedAt: new Date(updatedAtMs).toISOString(),
+    changeId: `${CASCADE_CHANGE_ID_PREFIX}${countDigits}-${randomId.slice(-12)}`,
   };
 }
 
 /** Whether the record is deleted only because a parent was. */
-export function isCascadedTombstone({ deletedAt, changeId }: SyncFields): boolean {
-  return deletedAt !== null && changeId.startsWith(CASCADE_CHANGE_ID_PREFIX);
+export function isCascadedTombstone(record: SyncFields): boolean {
+  return record.deletedAt !== null && getCascadeCount(record) > 0;
 }

@@ -1,5 +1,7 @@
 import { buildAthlete, buildJump, buildTarget } from '@dev/builders/recordBuilders';
+import type { ValidateChange } from '@dev/fakes/server/recordLog';
 import { createJumps, listAirTimes } from '@/data/local/__tests__/testPhone';
+import { runSync } from '../runSync';
 import { createSyncedPhones, NETWORK_ERROR } from './testAccount';
 
 /** Both phones hold a set with one jump. The clock of `otherPhone` is 1 s ahead. */
@@ -72,6 +74,35 @@ describe('the descendants of a deleted roster', () => {
     await scenario.syncPhones(otherPhone);
 
     expect(scenario.listPushSizes()).toEqual([0]);
+  });
+});
+
+describe('a rejected write of a roster', () => {
+  const rejectRosters: ValidateChange = ({ type }) =>
+    type === 'roster' ? { field: 'name', reason: 'is required' } : undefined;
+
+  it('tombstones no descendant if it is a deletion', async () => {
+    const { phone, roster, recordLog, validateChange, syncPhones } = await createScenario();
+    validateChange.mockImplementation(rejectRosters);
+
+    phone.database.rosters.delete(roster.id);
+    await syncPhones(phone);
+
+    expect(recordLog.listChanges().filter(change => change.deletedAt !== null)).toEqual([]);
+  });
+
+  it('does not make two phones tombstone and restore its descendants in turn', async () => {
+    const { phone, otherPhone, roster, postSync, syncPhones, ...scenario } = await createScenario();
+    phone.database.rosters.delete(roster.id);
+    await syncPhones(phone);
+    scenario.validateChange.mockImplementation(rejectRosters);
+    otherPhone.database.rosters.update(roster.id, { name: 'Juniors' });
+    await syncPhones(otherPhone);
+    postSync.mockClear();
+
+    await syncPhones(phone, otherPhone);
+
+    expect(scenario.listPushSizes()).toEqual([0, 0]);
   });
 });
 
@@ -201,3 +232,33 @@ describe('the tombstoned jumps of a moved set are restored', () => {
     expect(scenario.listAirTimesByPhone()).toEqual([[500], [500]]);
   });
 });
+
+it('keeps a jump deleted on a slow clock after another phone clears its cascaded tombstone', async () => {
+  const { phone, otherPhone, athlete, jump, syncPhones, ...scenario } = await createScenario();
+  phone.database.athletes.delete(athlete.id);
+  await syncPhones(phone);
+  phone.database.athletes.restore(athlete.id);
+  otherPhone.clock.nowMs -= 60_000;
+  otherPhone.database.jumps.delete(jump.id);
+
+  await syncPhones(phone, otherPhone, phone);
+
+  expect(scenario.listAirTimesByPhone()).toEqual([[], []]);
+});
+
+it.each([0, 1, 2, 3, 4])(
+  'keeps the jumps of an athlete who comes back after storage fills %i writes into their deletion',
+  async afterCount => {
+    const { phone, otherPhone, athlete, set, postSync, syncPhones } = await createScenario();
+    phone.database.athletes.delete(athlete.id);
+    phone.storage.failWrites({ afterCount });
+    await expect(syncPhones(phone)).rejects.toThrow('write failure');
+    phone.storage.allowWrites();
+    otherPhone.database.athletes.update(athlete.id, { firstName: 'Ana' });
+    await syncPhones(otherPhone);
+
+    await runSync({ syncStore: phone.database.syncStore, postSync, pushPageSize: 1 });
+
+    expect(listAirTimes(phone.database, set.id)).toEqual([500]);
+  },
+);
