@@ -17,9 +17,7 @@ export function SessionSetupScreen({
   navigation,
   route,
 }: ScreenProps<'SessionSetup'>): ReactElement {
-  const { database, liveSession } = useAccount();
-  // Read once, so that the form stays on screen while it gives way to the session that it started.
-  const [wasSessionOpen] = useState(() => liveSession.store.getState().sessionId !== null);
+  const { database } = useAccount();
   const [lastSetup] = useState(() => openLastSetup(database).get());
   const [protocolId, setProtocolId] = useState(route.params?.protocolId ?? lastSetup?.protocolId);
   const [sheet, setSheet] = useState<'pickRoster' | 'createRoster' | null>(null);
@@ -29,9 +27,7 @@ export function SessionSetupScreen({
   const selectedRosterId = route.params?.rosterId ?? lastSetup?.rosterId;
   const roster = rosters.find(({ id }) => id === selectedRosterId) ?? rosters[0];
   const protocol = protocols.find(({ id }) => id === protocolId) ?? COUNTERMOVEMENT;
-  const openLiveSession = (): void => navigation.replace('LiveSession');
 
-  if (wasSessionOpen) return <SetupPrerequisite kind="alreadyOpen" onContinue={openLiveSession} />;
   return (
     <>
       {roster ? (
@@ -41,7 +37,7 @@ export function SessionSetupScreen({
           protocol={protocol}
           onPressRoster={() => setSheet('pickRoster')}
           onSelectProtocol={({ id }) => setProtocolId(id)}
-          onStarted={openLiveSession}
+          onStarted={() => navigation.replace('LiveSession')}
         />
       ) : (
         <SetupPrerequisite kind="noRoster" onContinue={() => setSheet('createRoster')} />

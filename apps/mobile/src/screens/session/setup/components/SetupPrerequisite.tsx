@@ -1,5 +1,4 @@
 import { Button, ScreenScrollView, StatusView } from '@airmark/ui';
-import Play from 'lucide-react-native/icons/play';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SetupFrame } from './SetupFrame';
 
-const ICONS = { noRoster: Users, noAthletes: UserPlus, alreadyOpen: Play };
+const ICONS = { noRoster: Users, noAthletes: UserPlus };
 
 type SetupPrerequisiteProps = {
   kind: keyof typeof ICONS;
