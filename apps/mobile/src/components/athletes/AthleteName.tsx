@@ -9,7 +9,7 @@ type AthleteNameProps = { athlete: AthleteIdentity; color?: TextColor; showsBib?
 export function AthleteName({ athlete, color, showsBib = false }: AthleteNameProps): ReactElement {
   const { firstName, lastName, bib } = athlete;
   return (
-    <Text color={color} numberOfLines={4} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+    <Text color={color} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
       {firstName && lastName ? `${firstName} ` : null}
       <Text color={color} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE} className="font-bold">
         {lastName || firstName}

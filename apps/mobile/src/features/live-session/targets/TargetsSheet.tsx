@@ -1,4 +1,4 @@
-import { Button, ListGroup, ListRow, Sheet, StatusView, Text, Tile } from '@airmark/ui';
+import { Button, Card, ListGroup, ListRow, Sheet, StatusView, Text, Tile } from '@airmark/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
@@ -55,29 +55,34 @@ export function TargetsSheet({ defaultMetric, ...editorProps }: TargetsSheetProp
       }
       onClose={onClose}
     >
-      <ListGroup>
-        {entries.length === 0 && (
+      {entries.length === 0 ? (
+        <Card className="py-1">
           <StatusView
             isCompact
             icon={Target}
             title={t('targets.empty.title')}
             message={t('targets.empty.message')}
           />
-        )}
-        {entries.map(({ target, athlete }) => (
-          <ListRow
-            key={`${target.athleteId}/${target.metric}`}
-            title={formatTarget(target)}
-            subtitle={athlete ? formatAthleteName(athlete) : t('targets.everyone')}
-            leading={athlete ? <BibTile athlete={athlete} /> : <Tile icon={Users} />}
-            hasChevron
-            onPress={() => setSubject(target)}
-          />
-        ))}
-      </ListGroup>
-      <Text variant="caption" color="muted" className="px-1">
-        {t('targets.hint')}
-      </Text>
+        </Card>
+      ) : (
+        <>
+          <ListGroup>
+            {entries.map(({ target, athlete }) => (
+              <ListRow
+                key={`${target.athleteId}/${target.metric}`}
+                title={formatTarget(target)}
+                subtitle={athlete ? formatAthleteName(athlete) : t('targets.everyone')}
+                leading={athlete ? <BibTile athlete={athlete} /> : <Tile icon={Users} />}
+                hasChevron
+                onPress={() => setSubject(target)}
+              />
+            ))}
+          </ListGroup>
+          <Text variant="caption" color="muted" className="px-1">
+            {t('targets.hint')}
+          </Text>
+        </>
+      )}
       <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { Badge, Icon, ListRow } from '@airmark/ui';
+import { Badge, Icon, ListRow, useIsNarrowWindow } from '@airmark/ui';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
@@ -41,6 +41,7 @@ export const OrderRow = memo(function OrderRow({
   onDragStart,
 }: OrderRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const moves = listMoves(index, rowCount);
   const targetLabel = t('setup.personalTarget', { name: formatAthleteName(athlete) });
   return (
@@ -53,6 +54,7 @@ export const OrderRow = memo(function OrderRow({
         if (move) onMove(athlete, move.toIndex);
       }}
       title={<AthleteName athlete={athlete} color={isSelected ? 'foreground' : 'muted'} showsBib />}
+      subtitle={isNarrow && targetText ? t('setup.targetValue', { value: targetText }) : undefined}
       leading={
         <Icon
           icon={isSelected ? CircleCheck : Circle}
@@ -70,10 +72,10 @@ export const OrderRow = memo(function OrderRow({
             onPress={() => onEditTarget(athlete)}
             className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
           >
-            {targetText ? (
+            {targetText && !isNarrow ? (
               <Badge tone="accent" label={targetText} />
             ) : (
-              <Icon icon={Target} size={18} color="muted" />
+              <Icon icon={Target} size={18} color={targetText ? 'accent-text' : 'muted'} />
             )}
           </Pressable>
           {onDragStart && (

@@ -27,7 +27,7 @@ export function StartFooter({ selectedCount, onStart }: StartFooterProps): React
     <>
       <View className="min-h-7 flex-row items-center justify-center gap-2">
         <StatusDot color={isConnected ? 'success' : 'warning'} />
-        <Text variant="caption" color="muted" className="shrink">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5} className="shrink">
           {formatMatStatus()}
         </Text>
       </View>
