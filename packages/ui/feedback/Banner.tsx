@@ -27,11 +27,11 @@ export function Banner({
       <Icon icon={icon} color={color} />
       <View className="flex-1">
         {title ? (
-          <Text variant="bodyStrong" color={color}>
+          <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
         ) : null}
-        <Text variant="caption" color={color}>
+        <Text variant="caption" color={color} maxFontSizeMultiplier={1.5}>
           {message}
         </Text>
       </View>

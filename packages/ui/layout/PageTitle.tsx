@@ -21,7 +21,7 @@ export function PageTitle({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         ) : null}
