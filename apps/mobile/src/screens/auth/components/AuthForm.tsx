@@ -1,4 +1,4 @@
-import { Banner, Button, Screen, ScreenScrollView, Text } from '@airmark/ui';
+import { Banner, Button, Screen, ScreenScrollView, Text, useIsNarrowWindow } from '@airmark/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -29,6 +29,7 @@ export function AuthForm({
   children,
 }: AuthFormProps): ReactElement {
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const isNarrow = useIsNarrowWindow();
   return (
     <Screen
       header={header}
@@ -42,8 +43,8 @@ export function AuthForm({
     >
       <ScreenScrollView>
         {logo}
-        <View className="gap-2.5 pt-2 pb-4">
-          <Text role="heading" variant="title">
+        <View className={isNarrow ? 'gap-1.5' : 'gap-2.5 pt-2 pb-4'}>
+          <Text role="heading" variant={isNarrow ? 'headline' : 'title'}>
             {title}
           </Text>
           <Text color="muted">{subtitle}</Text>
