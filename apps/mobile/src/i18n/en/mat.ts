@@ -11,6 +11,7 @@ export const mat = {
   },
   bar: {
     start: 'Start session',
+    startShort: 'Start',
     resume: 'Resume',
     nameWithBattery: '{{name}} · {{batteryPercent}}%',
     tapToPair: 'Tap to pair a mat',
@@ -117,7 +118,7 @@ export const mat = {
     },
     chronopic: {
       title: 'Using a Chronojump Chronopic 4?',
-      message: 'Its name starts with CJ-CP4. Plug the mat into input 1.',
+      message: 'Its name starts with CJ-CP4. Plug the mat into input\u00A01.',
     },
   },
 } as const;
