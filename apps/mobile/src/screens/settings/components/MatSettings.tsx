@@ -1,4 +1,11 @@
-import { Dialog, ListGroup, ListRow, Text } from '@airmark/ui';
+import {
+  Dialog,
+  ListGroup,
+  ListRow,
+  MAX_ROW_FONT_SCALE,
+  Text,
+  useIsNarrowWindow,
+} from '@airmark/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +21,9 @@ export function MatSettings(): ReactElement {
   const save = useSave();
   const preferredMat = useMatState(state => state.preferredMat);
   const [isConfirming, setIsConfirming] = useState(false);
+  const isNarrow = useIsNarrowWindow();
   const name = preferredMat?.name ?? t('mat.unnamed');
+  const rowValue = preferredMat ? name : t('settings.mat.none');
 
   function forgetMat(): void {
     if (save(mat.forgetMat)) setIsConfirming(false);
@@ -26,10 +35,17 @@ export function MatSettings(): ReactElement {
         <ListRow
           hasChevron
           title={t('settings.mat.preferred')}
+          subtitle={isNarrow ? rowValue : undefined}
           trailing={
-            <Text color="muted" numberOfLines={1} className="max-w-2/5">
-              {preferredMat ? name : t('settings.mat.none')}
-            </Text>
+            !isNarrow && (
+              <Text
+                color="muted"
+                maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+                className="max-w-1/2 text-right"
+              >
+                {rowValue}
+              </Text>
+            )
           }
           onPress={() => navigation.navigate('MatPairing')}
         />

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '@/hooks/useAccount';
 import { useAuth } from '@/hooks/useAuth';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import { useSaveOnce } from '@/hooks/useSave';
@@ -15,7 +14,6 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const auth = useAuth();
-  const { email } = useAccount().user;
   const openSession = useOpenSession();
   const { pendingCount, failedRecords } = useSyncStatus();
   const saveOnce = useSaveOnce();
@@ -41,7 +39,7 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
       title={t('settings.signOut.title')}
       message={
         unsyncedCount > 0
-          ? t('settings.signOut.unsyncedMessage', { count: unsyncedCount, email })
+          ? t('settings.signOut.unsyncedMessage', { count: unsyncedCount })
           : t('settings.signOut.syncedMessage')
       }
       confirmAction={{

@@ -1,4 +1,13 @@
-import { Badge, ListGroup, ListRow, ProgressBar, Spinner, Text, Tile } from '@airmark/ui';
+import {
+  Badge,
+  Button,
+  ListGroup,
+  ListRow,
+  ProgressBar,
+  Spinner,
+  Tile,
+  useIsNarrowWindow,
+} from '@airmark/ui';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -16,37 +25,50 @@ type SyncStatusRowProps = { status: SyncStatus };
 function SyncStatusRow({ status }: SyncStatusRowProps): ReactElement {
   const { t } = useTranslation();
   const { sync } = useAccount();
+  const isNarrow = useIsNarrowWindow();
   const { icon, tone, title, detail } = useSyncSummary(status);
   const { progress, pendingCount } = status;
   const pushedCount = progress?.pushedCount ?? 0;
 
   return (
-    <View className="gap-2.5 px-4 py-3">
-      <View className="flex-row items-center gap-3">
-        <Tile tone={tone} icon={progress ? undefined : icon}>
-          {progress && <Spinner />}
-        </Tile>
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-1">
-          <View accessible className="shrink grow basis-36">
-            <Text variant="bodyStrong">{title}</Text>
-            <Text variant="caption" color="muted">
-              {detail}
-            </Text>
-          </View>
-          <Pressable
-            role="button"
-            onPress={sync.syncNow}
-            className="min-h-11 justify-center active:opacity-70"
-          >
-            <Badge tone="accent" label={t('settings.sync.syncNow')} />
-          </Pressable>
-        </View>
-      </View>
+    <View className="py-1">
+      <ListRow
+        accessible
+        title={title}
+        subtitle={detail}
+        leading={
+          <Tile tone={tone} icon={progress ? undefined : icon}>
+            {progress && <Spinner />}
+          </Tile>
+        }
+        action={
+          !isNarrow && (
+            <Pressable
+              role="button"
+              onPress={sync.syncNow}
+              className="min-h-11 justify-center pr-2 active:opacity-70"
+            >
+              <Badge tone="accent" label={t('settings.sync.syncNow')} />
+            </Pressable>
+          )
+        }
+      />
       {/* A push of one page shows no bar, so that changing a setting does not move the rows. */}
       {pushedCount > 0 && pendingCount > 0 && (
-        <ProgressBar
-          label={t('settings.sync.progress')}
-          fraction={pushedCount / (pushedCount + pendingCount)}
+        <View className="px-4 pb-3">
+          <ProgressBar
+            label={t('settings.sync.progress')}
+            fraction={pushedCount / (pushedCount + pendingCount)}
+          />
+        </View>
+      )}
+      {isNarrow && (
+        <Button
+          variant="soft"
+          size="small"
+          label={t('settings.sync.syncNow')}
+          onPress={sync.syncNow}
+          className="mx-4 mb-3"
         />
       )}
     </View>
