@@ -84,10 +84,6 @@ test('sync failures', async ({ page }) => {
   await pressControl(page, 'radio', 'in');
   await captureOnText(page, '1 change waiting', 'settings-sync-offline');
 
-  await pressButton(page, 'Sign out');
-  await captureScreen(page, 'settings-sign-out-unsynced');
-  await pressButton(page, 'Cancel');
-
   await page.route('**/sync', route => route.abort());
   await setOnline(page, true);
   await pressButton(page, 'Sync now');
@@ -101,6 +97,9 @@ test('sync failures', async ({ page }) => {
   await page.unroute('**/sync');
   await pressButton(page, 'Sync now');
   await captureOnText(page, /phone is full/, 'settings-sync-storage-full');
+
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'settings-sign-out-unsynced');
 });
 
 test('requests without a response', async ({ page }) => {
@@ -187,8 +186,8 @@ test('recovery', async ({ page, consoleProblems }) => {
   await pressButton(page, 'Use another account');
   await pressButton(page, 'Create an account');
   await fillCredentials(page, createCredentials());
-  // The tokens and the user are stored, but the account's files cannot be created.
-  await page.evaluate(() => window.airmarkPreview.services.storage.failWrites({ afterCount: 2 }));
+  // The tokens, the user list and the user are stored, but the account's files cannot be created.
+  await page.evaluate(() => window.airmarkPreview.services.storage.failWrites({ afterCount: 3 }));
   await pressButton(page, 'Create account');
   await captureOnText(page, 'Couldn’t open your data', 'recovery-storage');
 });
