@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { NavigationBar } from '@/components/NavigationBar';
+import { useLeaveScreen } from '@/hooks/useLeaveScreen';
 import { useMatState } from '@/hooks/useMatState';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
@@ -29,6 +30,7 @@ const MIN_HEIGHT_FOR_LARGE_ICON = 660;
 export function MatPairingScreen({ navigation, route }: ScreenProps<'MatPairing'>): ReactElement {
   const { t } = useTranslation();
   const { continuesToSetup, protocolId } = route.params ?? {};
+  const leaveScreen = useLeaveScreen();
   const phase = usePairing();
   const isMatUnsaved = useMatState(state => state.isPreferredMatUnsaved);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
@@ -44,10 +46,6 @@ export function MatPairingScreen({ navigation, route }: ScreenProps<'MatPairing'
       navigation.popTo('SessionSetup', protocolId ? { protocolId } : undefined, { merge: true });
     }
   }, [continuesToSetup, isMatUnsaved, navigation, phase, protocolId, t]);
-
-  function leaveScreen(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   return (
     <Screen
