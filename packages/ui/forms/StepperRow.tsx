@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../controls/Button';
 import { Text } from '../display/Text';
+import { MAX_ROW_FONT_SCALE } from '../lists/ListRow';
 import { useUiLabels } from '../provider/UiLabels';
 import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
@@ -28,7 +29,7 @@ export function StepperRow({
   return (
     <View className="gap-1 px-4 py-2">
       <View className="flex-row items-center gap-1">
-        <Text variant="bodyStrong" className="flex-1">
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE} className="flex-1">
           {label}
         </Text>
         <IconButton

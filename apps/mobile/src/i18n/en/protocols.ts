@@ -100,7 +100,7 @@ export const protocols = {
     showDropOff: 'Fatigue index',
   },
   list: {
-    subtitle_zero: '{{defaultCount}} built in',
+    subtitle_zero: '{{defaultCount}} built in · tap + to add your own',
     subtitle_one: '{{defaultCount}} built in · {{count}} of your own',
     subtitle_other: '{{defaultCount}} built in · {{count}} of your own',
     create: 'New protocol',
@@ -142,7 +142,7 @@ export const protocols = {
   editor: {
     createTitle: 'New protocol',
     editTitle: 'Edit protocol',
-    namePlaceholder: 'Such as Depth jump 45 cm ×3',
+    namePlaceholder: 'Such as Pogo ×10',
     copySuffix: ' copy',
     metrics: 'Metrics shown · first is largest',
     advanced: 'Advanced',

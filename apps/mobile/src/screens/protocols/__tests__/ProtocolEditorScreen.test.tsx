@@ -226,6 +226,6 @@ describe('closing', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByText('7 built in')).toBeOnTheScreen();
+    expect(screen.getByText('7 built in · tap + to add your own')).toBeOnTheScreen();
   });
 });

@@ -97,7 +97,7 @@ describe('deleting a custom protocol', () => {
 
     await doubleTapButton('Delete');
 
-    expect(screen.getByText('7 built in')).toBeOnTheScreen();
+    expect(screen.getByText('7 built in · tap + to add your own')).toBeOnTheScreen();
   });
 
   it('says so when storage is full', async () => {

@@ -1,4 +1,4 @@
-import { ListGroup, SectionHeader, Text } from '@airmark/ui';
+import { ListGroup, MAX_ROW_FONT_SCALE, SectionHeader, Text } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,10 +15,14 @@ function SettingRow({ label, value }: SettingRowProps): ReactElement {
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className="flex-row flex-wrap justify-between gap-x-3 px-4 py-3.5"
+      className="flex-row items-center gap-3 px-4 py-3.5"
     >
-      <Text variant="bodyStrong">{label}</Text>
-      <Text color="muted">{value}</Text>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE} className="flex-1">
+        {label}
+      </Text>
+      <Text color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+        {value}
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { ListGroup, SegmentedControl, Text } from '@airmark/ui';
+import { ListGroup, MAX_ROW_FONT_SCALE, SegmentedControl, Text } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,7 +44,9 @@ export function SetFormatFields({ form }: SetFormatFieldsProps): ReactElement {
           <NumberRow form={form} name="hurdleHeight" unit={lengthUnit} />
         )}
         <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-2">
-          <Text variant="bodyStrong">{t('protocols.fields.mode')}</Text>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+            {t('protocols.fields.mode')}
+          </Text>
           <SegmentedControl
             label={t('protocols.fields.mode')}
             options={MODES.map(value => ({ value, label: t(`protocols.modes.${value}`) }))}
