@@ -6,6 +6,7 @@ import { captureOnText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setOnline } from '../support/interactions';
 import { openApp } from '../support/openApp';
+import { completeSetup } from '../support/sessionSteps';
 
 const roster = buildRoster({ name: 'Varsity Volleyball' });
 const maya = buildAthlete({
@@ -103,7 +104,7 @@ test('roster for a session', async ({ page }) => {
   await captureScreen(page, 'roster-detail-continue');
 
   await pressButton(page, 'Continue to session');
-  await pressButton(page, 'Start with 1 athlete');
+  await completeSetup(page);
   await pressButton(page, 'End or leave session');
   await pressButton(page, 'Leave it open');
   await pressButton(page, 'More actions for Varsity Volleyball');
@@ -123,7 +124,7 @@ test('athlete form', async ({ page }) => {
   await pressButton(page, 'Edit Maya Okafor');
   await captureScreen(page, 'athlete-form');
   await pressButton(page, 'Delete Maya Okafor');
-  await fillField(page, 'Type DELETE to confirm', 'DELETE');
+  await fillField(page, 'Type “DELETE” to confirm', 'DELETE');
   await captureScreen(page, 'athlete-delete');
   await pressButton(page, 'Cancel');
   await fillField(page, 'First name', '');

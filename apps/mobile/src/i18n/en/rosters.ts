@@ -26,7 +26,7 @@ export const rosters = {
     progress_other: '{{count, number}} items downloaded so far.',
     continuing: 'Still downloading your athletes and results.',
     waitingTitle: 'This phone hasn’t synced yet',
-    waiting: 'Anything already in your account will appear once it has.',
+    waiting: 'Check your connection to get what’s already in your account.',
   },
   form: {
     name: 'Roster name',
@@ -49,7 +49,7 @@ export const rosters = {
     title: 'Delete {{name}}?',
     counting: 'Counting the jumps that would be deleted…',
     word: 'DELETE',
-    prompt: 'Type {{word}} to confirm',
+    prompt: 'Type “{{word}}” to confirm',
     blockedTitle: '{{name}} is in the open session',
     roster: {
       action: 'Delete roster',
@@ -105,6 +105,7 @@ export const rosters = {
     add_other: 'Add {{count, number}} athletes',
   },
   correction: {
+    title: 'Edit line {{lineNumber}}',
     originalText: 'You pasted: {{text}}',
     skipped: {
       onRoster: 'Someone with this name is already on the roster.',

@@ -69,7 +69,7 @@ describe('deleting an athlete from the list', () => {
   it('deletes that athlete only, also on a double tap', async () => {
     const app = await renderRosterDetail();
     await pressDeleteMaya();
-    await typeText('Type DELETE to confirm', 'DELETE');
+    await typeText('Type “DELETE” to confirm', 'DELETE');
 
     await doubleTapButton('Delete athlete');
 
@@ -99,7 +99,7 @@ describe('the roster', () => {
     await renderRosterDetail();
     await pressButton('More actions');
     await pressButton('Delete roster');
-    await typeText('Type DELETE to confirm', 'DELETE');
+    await typeText('Type “DELETE” to confirm', 'DELETE');
 
     await doubleTapButton('Delete roster');
 

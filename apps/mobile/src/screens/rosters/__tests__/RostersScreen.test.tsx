@@ -159,14 +159,14 @@ describe('deleting a roster', () => {
   it('is disabled until the word is typed', async () => {
     await renderRosterAction('Delete roster');
 
-    await typeText('Type DELETE to confirm', 'DELET');
+    await typeText('Type “DELETE” to confirm', 'DELET');
 
     expect(screen.getByRole('button', { name: 'Delete roster' })).toBeDisabled();
   });
 
   it('accepts the word in any case', async () => {
     const app = await renderRosterAction('Delete roster');
-    await typeText('Type DELETE to confirm', 'Delete ');
+    await typeText('Type “DELETE” to confirm', 'Delete ');
 
     await pressButton('Delete roster');
 
@@ -175,7 +175,7 @@ describe('deleting a roster', () => {
 
   it('keeps the roster when storage is full', async () => {
     const app = await renderRosterAction('Delete roster');
-    await typeText('Type DELETE to confirm', 'DELETE');
+    await typeText('Type “DELETE” to confirm', 'DELETE');
     app.services.storage.failWrites();
 
     await pressButton('Delete roster');

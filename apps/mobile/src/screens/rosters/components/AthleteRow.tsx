@@ -37,8 +37,8 @@ function TrendRow({ athlete, trend }: TrendRowProps): ReactElement {
       title={<AthleteName athlete={athlete} />}
       trailing={
         latestResult && (
-          <View className="flex-row items-center gap-1">
-            {!isNarrow && <Sparkline values={bests} width={50} height={28} />}
+          <View className="flex-row items-center gap-2">
+            {!isNarrow && <Sparkline values={bests} width={46} height={28} />}
             <View className="min-w-16 items-end">
               <ResultValue {...latestResult} />
             </View>

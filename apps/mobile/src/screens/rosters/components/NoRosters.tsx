@@ -1,4 +1,4 @@
-import { Button, StatusView } from '@airmark/ui';
+import { Button, StatusView, useIsNarrowWindow } from '@airmark/ui';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
@@ -14,6 +14,7 @@ type NoRostersProps = { onCreate: () => void };
 export function NoRosters({ onCreate }: NoRostersProps): ReactElement {
   const { t } = useTranslation();
   const { isFirstSync, state, progress } = useSyncStatus();
+  const isNarrow = useIsNarrowWindow();
 
   if (isFirstSync && state === 'syncing') {
     const count = progress?.pulledCount ?? 0;
@@ -32,6 +33,7 @@ export function NoRosters({ onCreate }: NoRostersProps): ReactElement {
     <>
       <FirstSyncBanner />
       <StatusView
+        isCompact={isFirstSync && isNarrow}
         icon={Users}
         title={t('rosters.empty.title')}
         message={t('rosters.empty.message')}

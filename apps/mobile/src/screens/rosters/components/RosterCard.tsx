@@ -1,4 +1,4 @@
-import { Card, IconButton, Measurement, Sparkline, Text } from '@airmark/ui';
+import { Card, IconButton, MAX_ROW_FONT_SCALE, Measurement, Sparkline, Text } from '@airmark/ui';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ function TeamTrend({ trend: { protocol, metric, teamMeans } }: TeamTrendProps): 
   const { formatParts } = useMetricFormat();
   return (
     <View className="mt-3 gap-1">
-      <Text variant="overline" color="muted">
+      <Text variant="overline" color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
         {t(`rosters.teamMean.${metric}`, { protocol: getShortName(protocol) })}
       </Text>
       <View className="flex-row items-center justify-between gap-3">
@@ -45,10 +45,10 @@ export function RosterCard({
       <Pressable role="button" onPress={() => onPress()} className="active:opacity-70">
         <Card>
           <View className="pr-9">
-            <Text variant="subheading" numberOfLines={2}>
+            <Text variant="subheading" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
               {roster.name}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
               {subtitle}
             </Text>
           </View>

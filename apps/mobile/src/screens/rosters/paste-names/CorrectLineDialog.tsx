@@ -47,7 +47,7 @@ export function CorrectLineDialog({
 
   return (
     <Dialog
-      title={t('rosters.preview.line', { lineNumber: row.lineNumber })}
+      title={t('rosters.correction.title', { lineNumber: row.lineNumber })}
       message={describeRow()}
       confirmAction={{
         label: t(row.kind === 'included' ? 'common.save' : 'rosters.correction.include'),

@@ -1,4 +1,4 @@
-import { Button, Sheet, TextField } from '@airmark/ui';
+import { Button, MAX_ROW_FONT_SCALE, Sheet, TextField } from '@airmark/ui';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,6 +52,7 @@ export function NameEntrySheet({
     >
       <TextField
         multiline
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
         label={t('rosters.paste.label')}
         placeholder={t('rosters.paste.placeholder')}
         hint={t('rosters.paste.hint')}

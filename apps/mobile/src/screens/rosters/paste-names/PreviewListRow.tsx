@@ -6,9 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AthleteName } from '@/components/athletes/AthleteName';
 import { BibTile } from '@/components/athletes/BibTile';
+import { joinCaption } from '@/components/results/joinText';
 import type { PreviewRow, SkipReason } from '@/domain/rosters/importPreview';
 
 import { formatExcerpt } from './formatExcerpt';
+
+type SkipProps = { subtitle?: string; trailing?: ReactElement };
 
 type PreviewListRowProps = { row: PreviewRow; onPress: () => void };
 
@@ -17,9 +20,11 @@ export function PreviewListRow({ row, onPress }: PreviewListRowProps): ReactElem
   const isNarrow = useIsNarrowWindow();
   const { lineNumber } = row;
 
-  function getSkipProps(reason: SkipReason): { subtitle: string } | { trailing: ReactElement } {
+  function getSkipProps(reason: SkipReason, subtitle?: string): SkipProps {
     const label = t(`rosters.preview.skipped.${reason}`);
-    return isNarrow ? { subtitle: label } : { trailing: <Badge label={label} /> };
+    return isNarrow
+      ? { subtitle: joinCaption([subtitle, label]) }
+      : { subtitle, trailing: <Badge label={label} /> };
   }
 
   switch (row.kind) {
@@ -47,8 +52,7 @@ export function PreviewListRow({ row, onPress }: PreviewListRowProps): ReactElem
           leading={<Tile icon={Minus} tone="neutral" />}
           title={formatExcerpt(row.text)}
           titleColor="muted"
-          subtitle={t('rosters.preview.line', { lineNumber })}
-          trailing={<Badge label={t('rosters.preview.skipped.excluded')} />}
+          {...getSkipProps('excluded', t('rosters.preview.line', { lineNumber }))}
           onPress={onPress}
         />
       );

@@ -160,7 +160,7 @@ describe('an existing athlete', () => {
     await pressButton('Edit athlete');
     await typeText('Bib number', '15');
     await pressButton('Delete Maya Okafor');
-    await typeText('Type DELETE to confirm', 'DELETE');
+    await typeText('Type “DELETE” to confirm', 'DELETE');
 
     await doubleTapButton('Delete athlete');
 
