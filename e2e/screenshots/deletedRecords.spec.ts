@@ -66,10 +66,14 @@ test('an export whose only roster is deleted', async ({ page }) => {
   await captureOnText(page, 'No athletes yet', 'export-athlete-picker-empty');
 });
 
-test('deletions during a session', async ({ page }) => {
+test('a session whose current athlete is deleted', async ({ page }) => {
   await startSession(page);
   await pushFromAnotherPhone(page, { athletes: [markDeleted(maya)] });
   await captureOnText(page, 'That athlete was deleted', 'live-athlete-deleted');
+});
+
+test('a session whose roster is deleted', async ({ page }) => {
+  await startSession(page);
   await pushFromAnotherPhone(page, { rosters: RECORDS.rosters.map(markDeleted) });
   await captureOnText(page, 'This session is closed', 'live-closed');
 });

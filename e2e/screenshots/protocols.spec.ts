@@ -20,6 +20,8 @@ test('default protocols', async ({ page }) => {
   }
 
   await pressButton(page, /Repeated jumps/);
+  await page.getByText('Height ÷ time on ground').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'protocol-metrics');
   await page.getByText(/can’t be changed/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'protocol-settings');
 });
