@@ -13,7 +13,7 @@ export function SheetTitle({ title, subtitle, action }: SheetTitleProps): ReactE
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         ) : null}
