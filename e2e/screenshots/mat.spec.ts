@@ -83,6 +83,7 @@ test('scans that fail', async ({ page }) => {
 test('a scan that finds no mat', async ({ page }) => {
   await page.evaluate(() => window.airmarkPreview.services.mat.setInRange(false));
   await pressButton(page, /^Mat:/);
+  await capturePhase(page, 'Looking for mats', 'scanning-empty');
   await pressButton(page, 'Can’t find your mat?');
   await captureScreen(page, 'mat-pairing-help');
 

@@ -33,10 +33,11 @@ export function MatPairingScreen({ navigation, route }: ScreenProps<'MatPairing'
   const leaveScreen = useLeaveScreen();
   const phase = usePairing();
   const isMatUnsaved = useMatState(state => state.isPreferredMatUnsaved);
+  const hasMats = useMatState(state => state.nearbyMats.length > 0 || state.status === 'connected');
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const { height, fontScale } = useWindowDimensions();
   const hasList = PHASES_WITH_LIST.includes(phase);
-  const isCompact = hasList && height / fontScale < MIN_HEIGHT_FOR_LARGE_ICON;
+  const isCompact = hasList && hasMats && height / fontScale < MIN_HEIGHT_FOR_LARGE_ICON;
 
   useEffect(() => {
     if (continuesToSetup && phase === 'connected') {
