@@ -30,19 +30,24 @@ const baseProject = {
   },
 };
 
+function createBabelTransform(platform) {
+  const configFile = require.resolve('./dev/testing/babel.config.js');
+  const caller = { name: 'metro', bundler: 'metro', engine: 'hermes', platform };
+  return ['babel-jest', { configFile, caller }];
+}
+
 function createNodeProject(displayName, testMatch) {
   return {
     ...baseProject,
     displayName,
     testMatch,
     testEnvironment: 'node',
-    transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+    transform: { '\\.tsx?$': createBabelTransform() },
   };
 }
 
 function createNativeProject(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
-  const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+  const babelTransform = createBabelTransform(platform);
   return {
     ...baseProject,
     displayName: platform,
@@ -58,7 +63,8 @@ function createNativeProject(platform) {
 
 module.exports = {
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1.5GB',
+  // Jest reports a leak if a worker takes over 500 ms to exit, and a large heap is slow to free.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit', ['**/*.test.ts', '!**/*.integration.test.ts']),
     createNodeProject('integration', ['**/*.integration.test.ts']),

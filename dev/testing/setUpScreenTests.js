@@ -38,7 +38,11 @@ jest.mock('uniwind', () => {
   };
 });
 
-jest.setTimeout(60_000);
+// React captures a stack trace for each element, and Jest raises Node's limit to 100 frames.
+Error.stackTraceLimit = 10;
+
+// On a cold cache, the first test also waits for Babel to transform the lazily imported modules.
+jest.setTimeout(120_000);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2026-03-16T15:30:00-04:00') });
