@@ -39,11 +39,12 @@ export function Measurement({
   const fontSize = typeof size === 'number' ? size : FONT_SIZES[size];
   const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
   const unitFontSize = Math.max(MIN_UNIT_FONT_SIZE, fontSize * UNIT_FONT_RATIO);
+  const isScalable = typeof size !== 'number' && fontSize <= FONT_SIZES.statistic;
   return (
     <NativeText
       testID={testID}
       numberOfLines={1}
-      maxFontSizeMultiplier={fontSize > FONT_SIZES.statistic ? 1 : 1.4}
+      maxFontSizeMultiplier={isScalable ? 1.4 : 1}
       className={`font-measurement tabular-nums ${TEXT_COLOR_CLASS_NAMES[color]}`}
       style={{ fontSize, lineHeight, marginVertical: (fontSize - lineHeight) / 2, flexShrink: 0 }}
     >

@@ -30,6 +30,8 @@ type LiveLayout = {
   scale: keyof typeof SIZES;
   /** A small phone or large text leaves no room for icons and full-size statistics. */
   isNarrow: boolean;
+  /** A short window or large text leaves no room for large icons and optional cards. */
+  isShort: boolean;
   margin: number;
   mainPaneWidth: number;
   sidePaneWidth: number;
@@ -59,6 +61,7 @@ export function useLiveLayout(): LiveLayout {
     isSplit,
     scale,
     isNarrow,
+    isShort: window.height < MIN_REGULAR_HEIGHT * window.fontScale,
     margin,
     mainPaneWidth: isSplit ? width - sidePaneWidth - margin : width,
     sidePaneWidth,

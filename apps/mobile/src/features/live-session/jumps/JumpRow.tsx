@@ -1,4 +1,4 @@
-import { Badge, Icon, Measurement, SwipeToDelete, Text } from '@airmark/ui';
+import { Badge, Icon, MAX_ROW_FONT_SCALE, Measurement, SwipeToDelete, Text } from '@airmark/ui';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,11 +26,22 @@ export const JumpRow = memo(function JumpRow({
       onDelete={() => onDelete(jump)}
     >
       <View className="min-h-12 flex-row items-center gap-3 px-4 py-1">
-        <Text variant="caption" color="muted" className="min-w-4">
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+          className="min-w-4"
+        >
           {jump.index}
         </Text>
         <Measurement {...primary} color={marks.isExcluded ? 'muted' : 'foreground'} />
-        <Text variant="caption" color="muted" numberOfLines={2} className="flex-1">
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+          className="flex-1"
+        >
           {details}
         </Text>
         {marks.isExcluded && <Badge label={t('live.jumps.excluded')} />}

@@ -1,4 +1,11 @@
-import { Button, IconButton, Measurement, Text, useAnnouncement } from '@airmark/ui';
+import {
+  Button,
+  IconButton,
+  MAX_ROW_FONT_SCALE,
+  Measurement,
+  Text,
+  useAnnouncement,
+} from '@airmark/ui';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +35,11 @@ export function PendingFlightRow({ flight }: PendingFlightRowProps): ReactElemen
     <View className="min-h-14.5 flex-row items-center py-1.5 pl-4">
       <View accessible className="flex-1 gap-0.5">
         <Measurement {...formatParts('height', heightCm)} color="muted" />
-        <Text variant="caption" color={isUnconfirmed ? 'muted' : 'danger'}>
+        <Text
+          variant="caption"
+          color={isUnconfirmed ? 'muted' : 'danger'}
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        >
           {status}
         </Text>
       </View>

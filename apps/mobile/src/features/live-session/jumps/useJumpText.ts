@@ -7,6 +7,7 @@ import type { TargetStatus } from '@/domain/targets/targets';
 import { useMetricFormat, type MetricFormat } from '@/hooks/useMetricFormat';
 
 const MAX_ROW_DETAIL_COUNT = 2;
+const NO_BREAK_SPACE = '\u00A0';
 
 export type JumpMarks = {
   targetStatus: TargetStatus | null;
@@ -40,6 +41,7 @@ export function useJumpText(
     ...new Set([getHeadlineMetric(jump, protocol), ...protocol.metrics]),
   ].filter(metric => getMetricValue(jump, metric) !== null);
   const formatValue = (metric: Metric): string => formatText(metric, getMetricValue(jump, metric));
+  const formatDetail = (metric: Metric): string => formatValue(metric).replace(' ', NO_BREAK_SPACE);
   const detailMetrics = measuredMetrics.filter(metric => metric !== primaryMetric);
   const descriptionParts = [
     ...measuredMetrics.map(metric => `${t(`metrics.name.${metric}`)} ${formatValue(metric)}`),
@@ -49,7 +51,7 @@ export function useJumpText(
   ];
   return {
     primary: formatParts(primaryMetric, getMetricValue(jump, primaryMetric)),
-    details: joinCaption(detailMetrics.slice(0, MAX_ROW_DETAIL_COUNT).map(formatValue)),
+    details: joinCaption(detailMetrics.slice(0, MAX_ROW_DETAIL_COUNT).map(formatDetail)),
     description: joinLabel(descriptionParts),
   };
 }

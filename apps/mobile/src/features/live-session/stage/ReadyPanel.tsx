@@ -33,7 +33,7 @@ function MatContactStatus(): ReactElement | null {
 type InstructionProps = { protocol: Protocol };
 
 const Instruction = memo(function Instruction({ protocol }: InstructionProps): ReactElement {
-  const { scale } = useLiveLayout();
+  const { scale, isShort } = useLiveLayout();
   const { getReadyTitle, getInstruction } = useProtocolText();
   return (
     <>
@@ -45,11 +45,7 @@ const Instruction = memo(function Instruction({ protocol }: InstructionProps): R
       >
         {getReadyTitle(protocol)}
       </Text>
-      <Text
-        variant={scale === 'compact' ? 'caption' : 'body'}
-        color="muted"
-        className="max-w-80 text-center"
-      >
+      <Text variant={isShort ? 'caption' : 'body'} color="muted" className="max-w-80 text-center">
         {getInstruction(protocol)}
       </Text>
     </>

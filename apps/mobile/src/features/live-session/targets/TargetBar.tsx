@@ -76,10 +76,12 @@ export function TargetBar({ target, jump, height, showsMetricName }: TargetBarPr
         />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        <Icon icon={icon} size={18} color={color} />
-        <Text variant="bodyStrong" color={color} className="grow">
-          {formatResult()}
-        </Text>
+        <View className="shrink grow flex-row items-center gap-1.5">
+          <Icon icon={icon} size={18} color={color} />
+          <Text variant="bodyStrong" color={color} className="shrink">
+            {formatResult()}
+          </Text>
+        </View>
         <Text variant="caption" color="muted">
           {showsMetricName ? formatTarget(target) : formatCondition(target)}
         </Text>

@@ -39,7 +39,7 @@ function ControlButton({
       variant={isPrimary ? 'primary' : 'surface'}
       icon={isNarrow ? undefined : icon}
       numberOfLines={1}
-      className="flex-1 px-1"
+      className="shrink grow px-1"
     />
   );
 }

@@ -24,10 +24,10 @@ export const PhasePanel = memo(function PhasePanel({
   showsDetails,
 }: PhasePanelProps): ReactElement | null {
   const { t } = useTranslation();
-  const { scale, isSplit } = useLiveLayout();
+  const { isShort, isSplit } = useLiveLayout();
   const hasPendingFlight = useLiveSessionState(state => state.pendingFlights.length > 0);
-  // On a short phone the card would push the flight that needs a decision off the screen.
-  const showsCard = !(hasPendingFlight && scale === 'compact' && !isSplit);
+  // In a short window the card would push the flight that needs a decision off the screen.
+  const showsCard = !(hasPendingFlight && isShort && !isSplit);
   const lastJump = view.jumps.at(-1);
 
   switch (phase) {
@@ -56,7 +56,7 @@ export const PhasePanel = memo(function PhasePanel({
       return (
         <StatusView
           icon={Pause}
-          isCompact={scale === 'compact'}
+          isCompact={isShort}
           title={t('live.paused.title')}
           message={t('live.paused.message')}
         />
