@@ -1,5 +1,5 @@
-import { Badge, ListRow, Measurement } from '@airmark/ui';
-import { useMemo, type ReactElement } from 'react';
+import { Badge, ListRow, MAX_ROW_FONT_SCALE, Measurement, Text } from '@airmark/ui';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,6 +33,27 @@ function RowResult({ result, metric }: RowResultProps): ReactElement {
   );
 }
 
+type RowTitleProps = PropsWithChildren<{ name: string; caption: string | undefined }>;
+
+/** `children` move below a name that does not fit beside them, so that the name stays whole. */
+function RowTitle({ name, caption, children }: RowTitleProps): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
+      <View className="shrink">
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+          {name}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+            {caption}
+          </Text>
+        )}
+      </View>
+      <View className="grow flex-row items-center justify-end gap-3">{children}</View>
+    </View>
+  );
+}
+
 export type QueuePosition = 'jumping' | 'upNext';
 
 type QueueRowProps = {
@@ -60,8 +81,11 @@ export function QueueRow({
   );
   return (
     <ListRow
-      title={formatAthleteName(entry)}
-      subtitle={result && positionLabel}
+      title={
+        <RowTitle name={formatAthleteName(entry)} caption={result && positionLabel}>
+          {result ? <RowResult result={result} metric={metric} /> : positionBadge}
+        </RowTitle>
+      }
       leading={
         showsRank && result ? (
           <View className="min-w-6 items-center">
@@ -74,7 +98,6 @@ export function QueueRow({
           <BibTile athlete={entry} isHighlighted={isHighlighted} />
         )
       }
-      trailing={result ? <RowResult result={result} metric={metric} /> : positionBadge}
       onPress={onPress}
     />
   );

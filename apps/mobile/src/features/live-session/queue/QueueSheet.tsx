@@ -2,6 +2,7 @@ import { Button, ListGroupItem, ListSheet, SearchField, SegmentedControl } from 
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { selectAthlete } from '@/application/session/queueOperations';
 import { getPrimaryMetric } from '@/domain/protocols/protocol';
@@ -11,6 +12,7 @@ import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 import { useSaveOnce } from '@/hooks/useSave';
 import type { CurrentSet } from '@/stores/liveSessionStore';
 
+import { useLiveLayout } from '../useLiveLayout';
 import { EmptyQueue } from './EmptyQueue';
 import {
   buildQueueEntries,
@@ -34,6 +36,7 @@ type QueueSheetProps = {
 export function QueueSheet({ currentSet, onAddAthlete, onClose }: QueueSheetProps): ReactElement {
   const { t } = useTranslation();
   const { liveSession } = useAccount();
+  const { isSplit, isNarrow } = useLiveLayout();
   const saveOnce = useSaveOnce();
   const [filter, setFilter] = useState<QueueFilter>('all');
   const isSetComplete = useLiveSessionState(state => state.isSetComplete);
@@ -71,7 +74,7 @@ export function QueueSheet({ currentSet, onAddAthlete, onClose }: QueueSheetProp
         <Button
           variant="surface"
           size="small"
-          icon={UserPlus}
+          icon={isNarrow ? undefined : UserPlus}
           label={t('live.walkIn.title')}
           onPress={addAthlete}
         />
@@ -95,13 +98,18 @@ export function QueueSheet({ currentSet, onAddAthlete, onClose }: QueueSheetProp
         ),
       }}
     >
-      <SearchField label={t('common.searchAthletes')} value={query} onChangeText={setQuery} />
-      <SegmentedControl
-        label={t('live.queue.filter')}
-        options={QUEUE_FILTERS.map(value => ({ value, label: t(`live.queue.filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      <View className={isSplit ? 'flex-row gap-3' : 'gap-3'}>
+        <View className={isSplit ? 'flex-1' : undefined}>
+          <SearchField label={t('common.searchAthletes')} value={query} onChangeText={setQuery} />
+        </View>
+        <SegmentedControl
+          label={t('live.queue.filter')}
+          options={QUEUE_FILTERS.map(value => ({ value, label: t(`live.queue.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+          className="min-w-64"
+        />
+      </View>
     </ListSheet>
   );
 }

@@ -69,15 +69,15 @@ export function WalkInSheet({ sessionId, initialName, onClose }: WalkInSheetProp
           enterKeyHint="done"
           onSubmitEditing={() => void handleSubmit(queueWalkIn)()}
         />
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
-            className="flex-1 px-2"
+            className="grow px-3"
             label={t('live.walkIn.addToEnd')}
             onPress={() => void handleSubmit(queueWalkIn)()}
           />
           <Button
-            className="flex-1 px-2"
+            className="grow px-3"
             label={t('live.walkIn.testNow')}
             onPress={() => void handleSubmit(testWalkIn)()}
           />

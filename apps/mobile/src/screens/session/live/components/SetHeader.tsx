@@ -15,10 +15,18 @@ import type { SetView } from '@/features/live-session/useSetView';
 import type { OpenOverlay } from '../Overlay';
 
 const TYPOGRAPHY = {
-  compact: { name: 'heading', progress: 'statistic' },
-  regular: { name: 'headline', progress: 'large' },
-  large: { name: 'display', progress: 'hero' },
+  compact: { name: 'heading', longName: 'bodyStrong', progress: 'statistic' },
+  regular: { name: 'headline', longName: 'subheading', progress: 'large' },
+  large: { name: 'display', longName: 'title', progress: 'hero' },
 } as const;
+
+/** In characters: what fits on one line beside the set's progress, at the name's full size. */
+const NAME_LINE_LENGTH = 12;
+
+function isLongName(name: string): boolean {
+  const hasLongWord = name.split(/[ -]/).some(word => word.length > NAME_LINE_LENGTH);
+  return hasLongWord || name.length > 2 * NAME_LINE_LENGTH;
+}
 
 type SetHeaderProps = { view: SetView; isSetComplete: boolean; openOverlay: OpenOverlay };
 
@@ -28,7 +36,8 @@ export const SetHeader = memo(function SetHeader({
   openOverlay,
 }: SetHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useLiveLayout();
+  const { scale, isSplit } = useLiveLayout();
+  const typography = TYPOGRAPHY[scale];
   const { athlete, currentSet, protocol, jumps } = view;
   const queue = useQueue(currentSet.sessionId);
   const name = athlete ? formatAthleteName(athlete) : '';
@@ -39,12 +48,12 @@ export const SetHeader = memo(function SetHeader({
   useAnnouncement(name);
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={`flex-row items-center gap-2 ${scale === 'large' && !isSplit ? 'py-3' : ''}`}>
       <View className="flex-1">
         <Text
           role="heading"
-          variant={TYPOGRAPHY[scale].name}
-          numberOfLines={2}
+          variant={isLongName(name) ? typography.longName : typography.name}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.2}
         >
           {name}
@@ -71,11 +80,7 @@ export const SetHeader = memo(function SetHeader({
           />
         </>
       ) : (
-        <SetProgress
-          protocol={protocol}
-          jumpCount={jumps.length}
-          size={TYPOGRAPHY[scale].progress}
-        />
+        <SetProgress protocol={protocol} jumpCount={jumps.length} size={typography.progress} />
       )}
     </View>
   );
