@@ -1,7 +1,4 @@
-import { StatusView } from '@airmark/ui';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PersonalBestBadge, ShortPersonalBestBadge } from '@/components/results/PersonalBestBadge';
@@ -10,6 +7,7 @@ import { summarizeSet } from '@/domain/metrics/setSummary';
 
 import { useLiveLayout } from '../useLiveLayout';
 import type { SetView } from '../useSetView';
+import { EmptySummary } from './EmptySummary';
 import { RankBadge } from './RankBadge';
 import { SummaryDetails } from './SummaryDetails';
 import { SummaryHeadline } from './SummaryHeadline';
@@ -37,22 +35,11 @@ type SummaryCardProps = {
 };
 
 export function SummaryCard({ view, showsDetails }: SummaryCardProps): ReactElement {
-  const { t } = useTranslation();
   const { mainPaneWidth, isSplit } = useLiveLayout();
   const { recordedSet } = view;
   const summary = recordedSet && summarizeSet(recordedSet);
   const countedJumps = recordedSet ? listCountedJumps(recordedSet) : [];
-  if (!summary || countedJumps.length === 0) {
-    return (
-      <StatusView
-        isCompact
-        tone="neutral"
-        icon={CircleDashed}
-        title={t('live.summary.emptyTitle')}
-        message={t('live.summary.emptyMessage')}
-      />
-    );
-  }
+  if (!summary || countedJumps.length === 0) return <EmptySummary view={view} />;
 
   const width = mainPaneWidth - 2 * CARD_PADDING;
   return (

@@ -1,9 +1,16 @@
 import { buildSquad } from '@dev/builders/buildSquad';
 import { buildHistory, type SessionInput } from '@dev/builders/historyBuilder';
+import { buildCustomProtocol } from '@dev/builders/recordBuilders';
 import { doubleTapButton, pressButton } from '@dev/testing/interactions';
 import { screen } from '@testing-library/react-native';
 
-import { listJumpRows, renderLiveSession, THREE_JUMPS } from './sessionSteps';
+import {
+  deleteJump,
+  listJumpRows,
+  renderLiveSession,
+  switchProtocol,
+  THREE_JUMPS,
+} from './sessionSteps';
 
 /** One earlier session per air time, each with one jump by Maya. */
 function buildEarlierSessions(airTimesMs: number[]) {
@@ -56,6 +63,43 @@ it('undoes a double tap on Redo', async () => {
   await pressButton('Undo');
 
   expect(listJumpRows()).toHaveLength(3);
+});
+
+describe('without a result', () => {
+  it('says that the only jump is excluded', async () => {
+    const { sendEvents } = await renderLiveSession();
+    await switchProtocol(/^Repeated jumps/);
+    await sendEvents('T0 L500');
+
+    await pressButton('End set');
+
+    expect(screen.getByText(/^This protocol doesn’t count the first jump/)).toBeOnTheScreen();
+  });
+
+  it('says that the set has no rebound', async () => {
+    const { sendEvents } = await renderLiveSession({
+      ...buildSquad(),
+      protocols: [
+        buildCustomProtocol({ name: 'Pogo', metrics: ['rsi'], restSec: 0, excludeFirst: false }),
+      ],
+    });
+    await switchProtocol(/^Pogo/);
+    await sendEvents('T0 L500');
+
+    await pressButton('End set');
+
+    expect(screen.getByText(/^This protocol measures rebounds/)).toBeOnTheScreen();
+  });
+
+  it('says that the jumps were deleted', async () => {
+    const { sendEvents } = await renderLiveSession();
+    await sendEvents('T0 L500');
+    await pressButton('End set');
+
+    await deleteJump(1);
+
+    expect(screen.getByText(/^All of its jumps were deleted/)).toBeOnTheScreen();
+  });
 });
 
 describe('with earlier sessions', () => {
