@@ -32,7 +32,8 @@ export function useCaptureNotices(): void {
     () =>
       store.subscribe(({ notice, currentSet }, previousState) => {
         // A notice about the previous set would be read as one about the new set.
-        if (notice && currentSet !== previousState.currentSet) dismissToast(NOTICE_TOAST_ID);
+        if (previousState.notice && currentSet !== previousState.currentSet)
+          dismissToast(NOTICE_TOAST_ID);
         if (notice && notice !== previousState.notice) showNotice(t, notice);
       }),
     [store, t],

@@ -183,6 +183,16 @@ it('says so when another phone deletes the roster', async () => {
 });
 
 describe('leaving', () => {
+  it('dismisses a capture notice when the session ends', async () => {
+    const { sendEvents } = await renderLiveSession();
+    await sendEvents('T0 L50');
+
+    await pressButton('End or leave session');
+    await pressButton('End session');
+
+    expect(screen.queryByText('Invalid contact')).toBeNull();
+  });
+
   it('asks first on Android’s back button', async () => {
     const pressBackButton = spyOnBackButton();
     await renderLiveSession();
