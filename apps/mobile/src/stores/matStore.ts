@@ -18,6 +18,10 @@ export type MatStatus =
   | 'reconnecting'
   | 'reconnectFailed';
 
+export function isConnectionPending(status: MatStatus): status is 'connecting' | 'reconnecting' {
+  return status === 'connecting' || status === 'reconnecting';
+}
+
 export type PreferredMat = ConnectedMat & { lastConnectedAt: Timestamp };
 
 export type MatState = {

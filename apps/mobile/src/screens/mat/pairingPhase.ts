@@ -1,5 +1,5 @@
 import type { BluetoothState, ScanFailure } from '@/platform/mat/MatClient';
-import type { MatState } from '@/stores/matStore';
+import { isConnectionPending, type MatState } from '@/stores/matStore';
 
 export type PairingPhase =
   | 'asking'
@@ -21,7 +21,7 @@ export function getPairingPhase({
   if (bluetoothState === 'unknown') return 'asking';
   if (bluetoothState !== 'ready') return bluetoothState;
   if (status === 'connected' || status === 'connectFailed') return status;
-  if (status === 'connecting' || status === 'reconnecting') return 'connecting';
+  if (isConnectionPending(status)) return 'connecting';
   // With Bluetooth ready and no link to restore, `idle` lasts only until the screen starts a scan.
   if (scanStatus === 'idle') return status === 'reconnectFailed' ? 'connectFailed' : 'scanning';
   if (scanStatus !== 'finished') return scanStatus;

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useMatState } from '@/hooks/useMatState';
+import { isConnectionPending } from '@/stores/matStore';
 
 import { useLiveLayout } from '../useLiveLayout';
 import { useRemainingMs } from '../useRemainingMs';
@@ -30,7 +31,7 @@ function ReconnectActions(): ReactElement {
       )}
       <Button
         size="small"
-        variant="secondary"
+        variant={hasPreferredMat ? 'secondary' : 'primary'}
         label={t('live.mat.chooseMat')}
         onPress={() => navigation.navigate('MatPairing')}
       />
@@ -42,11 +43,11 @@ type MatLostPanelProps = { jumpCount: number };
 
 export function MatLostPanel({ jumpCount }: MatLostPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useLiveLayout();
+  const { isShort } = useLiveLayout();
   const status = useMatState(state => state.status);
   const name = useMatState(state => state.preferredMat?.name) ?? t('mat.unnamed');
   const isBluetoothOff = useMatState(state => state.bluetoothState === 'poweredOff');
-  const isTrying = status === 'reconnecting' || status === 'connecting';
+  const isTrying = isConnectionPending(status);
   const title = t(
     `live.mat.titles.${isTrying || status === 'reconnectFailed' ? status : 'disconnected'}`,
     { name },
@@ -58,7 +59,7 @@ export function MatLostPanel({ jumpCount }: MatLostPanelProps): ReactElement {
       icon={isTrying ? BluetoothSearching : BluetoothOff}
       tone="warning"
       isPulsing={isTrying}
-      isCompact={scale === 'compact'}
+      isCompact={isShort}
       title={title}
       message={
         <>

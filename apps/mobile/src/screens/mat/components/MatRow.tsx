@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/useAccount';
 import { useMatState } from '@/hooks/useMatState';
 import type { DiscoveredMat } from '@/platform/mat/MatClient';
+import { isConnectionPending } from '@/stores/matStore';
 
 const STRONG_SIGNAL_MIN_DBM = -65;
 const FAIR_SIGNAL_MIN_DBM = -80;
@@ -30,7 +31,7 @@ export function MatRow({ mat }: MatRowProps): ReactElement {
   const status = useMatState(state => (state.mat?.id === mat.id ? state.status : 'disconnected'));
   const batteryPercent = useMatState(state => state.batteryPercent);
   const isConnected = status === 'connected';
-  const isConnecting = status === 'connecting' || status === 'reconnecting';
+  const isConnecting = isConnectionPending(status);
   const signal = classifySignal(mat.rssi);
 
   function getSubtitle(): string | undefined {

@@ -12,20 +12,24 @@ import { formatAthleteName } from '@/domain/rosters/athleteName';
 import { useNextAthlete } from '@/features/live-session/queue/useNextAthlete';
 import { useLiveLayout } from '@/features/live-session/useLiveLayout';
 import { useAccount } from '@/hooks/useAccount';
+import { useMatState } from '@/hooks/useMatState';
 import { useSave } from '@/hooks/useSave';
 import type { CurrentSet } from '@/stores/liveSessionStore';
+import { isConnectionPending } from '@/stores/matStore';
+
+import type { SetPhase } from '../useSetPhase';
 
 type AthleteControlsProps = {
   currentSet: CurrentSet;
   ownerId: string | undefined;
-  isSetComplete: boolean;
+  phase: SetPhase;
   hasJumps: boolean;
 };
 
 export const AthleteControls = memo(function AthleteControls({
   currentSet,
   ownerId,
-  isSetComplete,
+  phase,
   hasJumps,
 }: AthleteControlsProps): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +37,10 @@ export const AthleteControls = memo(function AthleteControls({
   const { isNarrow } = useLiveLayout();
   const save = useSave();
   const nextAthlete = useNextAthlete(currentSet);
+  const isMatConnecting = useMatState(state => isConnectionPending(state.status));
+  // Resume or Reconnect is then the screen's primary button.
+  const isBlocked = phase === 'paused' || (phase === 'matLost' && !isMatConnecting);
+  const isSetComplete = phase === 'summary';
   // Rapid taps past athletes who have not jumped are deliberate, unlike those that close a set.
   const isCycling = !hasJumps && !isSetComplete;
 
@@ -50,7 +58,7 @@ export const AthleteControls = memo(function AthleteControls({
   }
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row items-center gap-2">
       {isSetComplete ? (
         <Button
           variant="secondary"
@@ -69,6 +77,7 @@ export const AthleteControls = memo(function AthleteControls({
         />
       )}
       <Button
+        variant={isBlocked ? 'secondary' : 'primary'}
         className="flex-1 px-3"
         trailingIcon={isNarrow ? undefined : ChevronRight}
         label={

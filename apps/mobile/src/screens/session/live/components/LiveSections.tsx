@@ -59,15 +59,14 @@ export function ListsSection({ openOverlay }: SectionProps): ReactElement {
 
 export function ControlsSection({ openOverlay }: SectionProps): ReactElement {
   const { view, phase } = useSetStates().deferred;
-  const isSetComplete = phase === 'summary';
   return (
     <>
-      <CaptureControls isVisible={!isSetComplete} openOverlay={openOverlay} />
+      <CaptureControls isVisible={phase !== 'summary'} openOverlay={openOverlay} />
       <AthleteControls
         currentSet={view.currentSet}
         ownerId={view.athlete?.id}
         hasJumps={view.jumps.length > 0}
-        isSetComplete={isSetComplete}
+        phase={phase}
       />
     </>
   );

@@ -18,7 +18,8 @@ function MatChip(): ReactElement {
   const isConnected = status === 'connected';
   const connectedLabel =
     batteryPercent === null ? t('live.mat.connected') : t('live.mat.battery', { batteryPercent });
-  const label = isConnected ? connectedLabel : t('live.mat.lost');
+  const disconnectedLabel = t(status === 'disconnected' ? 'live.mat.none' : 'live.mat.lost');
+  const label = isConnected ? connectedLabel : disconnectedLabel;
   return (
     <View>
       <Chip

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMatState } from '@/hooks/useMatState';
+import { isConnectionPending } from '@/stores/matStore';
 
 type StartFooterProps = { selectedCount: number; onStart: () => void };
 
@@ -19,7 +20,7 @@ export function StartFooter({ selectedCount, onStart }: StartFooterProps): React
 
   function formatMatStatus(): string {
     if (isConnected) return t('setup.matConnected', { name });
-    const isConnecting = status === 'connecting' || status === 'reconnecting';
+    const isConnecting = isConnectionPending(status);
     return isConnecting ? t('setup.matConnecting', { name }) : t('setup.matRequired');
   }
 
