@@ -29,6 +29,7 @@ export const mat = {
     notNow: 'Not now',
     notRemembered: 'This phone is full, so Airmark can’t remember this mat for next time.',
     battery: 'Battery {{batteryPercent}}%',
+    connectedWithBattery: 'Connected · {{batteryPercent}}%',
     signal: {
       strong: 'Strong signal',
       fair: 'Fair signal',

@@ -1,5 +1,6 @@
-import { Badge, ListRow, Spinner, Tile } from '@airmark/ui';
+import { Badge, Icon, ListRow, Spinner, Tile, useIsNarrowWindow } from '@airmark/ui';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Check from 'lucide-react-native/icons/check';
 import Signal from 'lucide-react-native/icons/signal';
 import SignalHigh from 'lucide-react-native/icons/signal-high';
 import SignalMedium from 'lucide-react-native/icons/signal-medium';
@@ -30,11 +31,17 @@ export function MatRow({ mat }: MatRowProps): ReactElement {
   const connection = useAccount().mat;
   const status = useMatState(state => (state.mat?.id === mat.id ? state.status : 'disconnected'));
   const batteryPercent = useMatState(state => state.batteryPercent);
+  const isNarrow = useIsNarrowWindow();
   const isConnected = status === 'connected';
   const isConnecting = isConnectionPending(status);
   const signal = classifySignal(mat.rssi);
 
   function getSubtitle(): string | undefined {
+    if (isConnected && isNarrow) {
+      return batteryPercent === null
+        ? t('mat.status.connected')
+        : t('mat.pairing.connectedWithBattery', { batteryPercent });
+    }
     if (isConnected && batteryPercent !== null) return t('mat.pairing.battery', { batteryPercent });
     return signal === 'unknown' ? undefined : t(`mat.pairing.signal.${signal}`);
   }
@@ -51,7 +58,8 @@ export function MatRow({ mat }: MatRowProps): ReactElement {
       }
       trailing={
         <>
-          {isConnected && <Badge tone="success" label={t('mat.status.connected')} />}
+          {isConnected && !isNarrow && <Badge tone="success" label={t('mat.status.connected')} />}
+          {isConnected && isNarrow && <Icon icon={Check} color="success" />}
           {isConnecting && <Spinner />}
         </>
       }
