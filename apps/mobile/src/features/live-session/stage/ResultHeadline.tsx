@@ -39,7 +39,7 @@ export function ResultHeadline({ view, jump }: ResultHeadlineProps): ReactElemen
 
   return (
     <View>
-      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-2">
         <Text variant="overline" color="muted" maxFontSizeMultiplier={1.4}>
           {t(`metrics.fullName.${metric}`)}
         </Text>
