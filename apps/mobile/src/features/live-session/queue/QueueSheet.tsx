@@ -36,7 +36,7 @@ type QueueSheetProps = {
 export function QueueSheet({ currentSet, onAddAthlete, onClose }: QueueSheetProps): ReactElement {
   const { t } = useTranslation();
   const { liveSession } = useAccount();
-  const { isSplit, isNarrow } = useLiveLayout();
+  const { isSplit } = useLiveLayout();
   const saveOnce = useSaveOnce();
   const [filter, setFilter] = useState<QueueFilter>('all');
   const isSetComplete = useLiveSessionState(state => state.isSetComplete);
@@ -74,7 +74,7 @@ export function QueueSheet({ currentSet, onAddAthlete, onClose }: QueueSheetProp
         <Button
           variant="surface"
           size="small"
-          icon={isNarrow ? undefined : UserPlus}
+          icon={UserPlus}
           label={t('live.walkIn.title')}
           onPress={addAthlete}
         />
