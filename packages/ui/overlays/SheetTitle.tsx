@@ -9,7 +9,7 @@ export function SheetTitle({ title, subtitle, action }: SheetTitleProps): ReactE
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

@@ -36,7 +36,7 @@ export const history = {
   },
   empty: {
     title: 'No sessions yet',
-    message: 'Tap Start session below. Each session appears here with its first jump.',
+    message: 'Start a session below. Each one appears here with its first jump.',
   },
   noMatches: {
     title: 'No matching sessions',
@@ -57,7 +57,9 @@ export const history = {
     missingBadge_other: 'Usual needs {{count}} more sessions',
     missing_one: '{{count}} more session needed',
     missing_other: '{{count}} more sessions needed',
-    means: 'Mean {{sessionMean}} · usual {{baselineMean}}',
+    loading: 'Comparing with earlier sessions…',
+    sessionMean: 'Mean {{value}}',
+    baselineMean: 'usual {{value}}',
     method:
       'Usual is the athlete’s mean over up to ten earlier sessions of this protocol. A result is marked when it differs by at least 5% and by one standard deviation. These limits are a convention, not a medical finding.',
   },
@@ -118,6 +120,7 @@ export const history = {
     countermovementAbbreviation: 'CMJ',
     bestLabels: { height: 'Best height', rsi: 'Best RSI', air: 'In air', ground: 'On ground' },
     notMeasured: 'Not tested',
+    loading: 'Loading results…',
     newSession: 'New session',
     charts: 'Charts',
     export: 'Export',

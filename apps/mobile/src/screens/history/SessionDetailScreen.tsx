@@ -1,4 +1,4 @@
-import { Screen, ScreenScrollView, StatusView } from '@airmark/ui';
+import { Button, Screen, ScreenScrollView, StatusView } from '@airmark/ui';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NavigationBar } from '@/components/NavigationBar';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { listProtocolsByUsage } from '@/domain/history/trends';
+import { useLeaveScreen } from '@/hooks/useLeaveScreen';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
@@ -17,6 +18,7 @@ import { SessionTitle } from './components/session/SessionTitle';
 
 export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): ReactElement {
   const { t } = useTranslation();
+  const leaveScreen = useLeaveScreen();
   const { sessionId, athleteId } = route.params;
   const detail = useLocalQuery(
     useCallback((database: LocalDatabase) => getSessionDetail(database, sessionId), [sessionId]),
@@ -52,7 +54,9 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
             tone="neutral"
             title={t('history.session.emptyTitle')}
             message={t('history.session.emptyMessage')}
-          />
+          >
+            <Button label={t('common.goBack')} onPress={leaveScreen} />
+          </StatusView>
         </ScreenScrollView>
       )}
     </Screen>

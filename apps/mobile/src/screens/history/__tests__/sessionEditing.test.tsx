@@ -88,6 +88,17 @@ describe('deleting a jump', () => {
 
     expect(screen.getByText('No jumps in this session')).toBeOnTheScreen();
   });
+
+  it('leads from an empty session back to History', async () => {
+    await renderFridaySession([buildFridaySession([{ athlete: maya, jumps: [30] }])]);
+    await pressButton(/Maya Okafor/);
+    await pressButton('Delete jump 1');
+    await pressButton('Delete');
+
+    await pressButton('Go back');
+
+    expect(screen.getByRole('heading', { name: 'No sessions yet' })).toBeOnTheScreen();
+  });
 });
 
 describe('deleting a session', () => {

@@ -1,10 +1,9 @@
-import { Badge, ListRow, Measurement, Text } from '@airmark/ui';
-import { format } from 'date-fns/format';
+import { Badge, ListRow } from '@airmark/ui';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { loadSessionTotals } from '@/application/history/sessionDetail';
+import { DayTile } from '@/components/DayTile';
 import { joinCaption, joinLabel } from '@/components/results/joinText';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import type { SessionEntry } from '@/domain/history/sessionEntry';
@@ -15,19 +14,6 @@ import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 import { formatTotals } from '../../formatTotals';
 
 const NO_BREAK_SPACE = '\u00A0';
-
-type DayTileProps = { timeMs: number };
-
-function DayTile({ timeMs }: DayTileProps): ReactElement {
-  return (
-    <View className="min-w-9 items-center gap-0.5 py-1">
-      <Measurement value={format(timeMs, 'd')} />
-      <Text variant="overline" color="muted" maxFontSizeMultiplier={1.2}>
-        {format(timeMs, 'EEE')}
-      </Text>
-    </View>
-  );
-}
 
 /** Empty until the totals are loaded. */
 function useTotalTexts(sessionId: string): string[] {

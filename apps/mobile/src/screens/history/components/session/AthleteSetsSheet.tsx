@@ -1,5 +1,5 @@
-import { Button, Sheet } from '@airmark/ui';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Button, Sheet, useIsNarrowWindow } from '@airmark/ui';
+import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -53,6 +53,7 @@ export function AthleteSetsSheet({
   onClose,
 }: AthleteSetsSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [movingSet, setMovingSet] = useState<RecordedSet | null>(null);
   const [jumpToDelete, setJumpToDelete] = useState<Jump | null>(null);
 
@@ -71,7 +72,8 @@ export function AthleteSetsSheet({
           variant="surface"
           size="small"
           label={t('history.sets.openAthlete')}
-          trailingIcon={ChevronRight}
+          icon={User}
+          isIconOnly={isNarrow}
           onPress={onOpenAthlete}
         />
       }

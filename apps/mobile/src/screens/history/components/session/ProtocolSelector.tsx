@@ -1,4 +1,4 @@
-import { Chip, OptionSheet, Text } from '@airmark/ui';
+import { Chip, MAX_ROW_FONT_SCALE, OptionSheet, Text } from '@airmark/ui';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -51,7 +51,7 @@ export function ProtocolSelector({
   const { jumpCount } = computeTotals(filterByProtocol(results, protocol.id));
 
   return (
-    <View className="min-h-11 flex-row items-center justify-between gap-3 pr-1">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-1">
       {results.some(result => result.protocol.id !== protocol.id) ? (
         <Chip
           hasMenu
@@ -60,11 +60,21 @@ export function ProtocolSelector({
           onPress={() => setIsPickerOpen(true)}
         />
       ) : (
-        <Text role="heading" variant="subheading" className="shrink pl-1">
+        <Text
+          role="heading"
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+          className="max-w-full pl-1"
+        >
           {protocol.name}
         </Text>
       )}
-      <Text variant="caption" color="muted" className="shrink-0">
+      <Text
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        className="px-1"
+      >
         {t('common.jumpCount', { count: jumpCount })}
       </Text>
       {isPickerOpen && (

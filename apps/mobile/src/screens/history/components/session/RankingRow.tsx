@@ -1,4 +1,4 @@
-import { Icon, Measurement, Text } from '@airmark/ui';
+import { Icon, MAX_ROW_FONT_SCALE, Measurement, Text } from '@airmark/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +13,12 @@ import { useMetricFormat } from '@/hooks/useMetricFormat';
 
 import type { ResultRow } from '../../useProtocolResults';
 
-/** The smaller value over the larger, so the first rank has the longest bar on every metric. */
-function computeBarPercent(value: number | null, topValue: number | null): number {
-  if (value === null || topValue === null) return 0;
-  return (Math.min(value, topValue) / Math.max(value, topValue)) * 100;
+type ResultBarProps = { value: number; topValue: number };
+
+function ResultBar({ value, topValue }: ResultBarProps): ReactElement {
+  // The smaller value over the larger, so the first rank has the longest bar on every metric.
+  const percent = (Math.min(value, topValue) / Math.max(value, topValue)) * 100;
+  return <View className="my-1 h-1.25 rounded-full bg-accent" style={{ width: `${percent}%` }} />;
 }
 
 type RankingRowProps = {
@@ -48,22 +50,29 @@ export const RankingRow = memo(function RankingRow({
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onSelectAthlete(row.athlete.id)}
-      className="min-h-14.5 flex-row items-center gap-2 py-2 pr-3 pl-2.5 active:opacity-60"
+      className="min-h-14.5 flex-row items-center gap-2 py-2 pr-3 pl-4 active:opacity-60"
     >
-      <View className="min-w-6.5 items-center">
+      <View className="mr-1 min-w-5">
         <Measurement size="tile" color="muted" value={String(rank ?? t('metrics.missingValue'))} />
       </View>
-      <View className="flex-1 gap-1 pr-1 pb-1">
-        <View className="min-h-6 flex-row items-center gap-1.5">
-          <Text variant="bodyStrong" numberOfLines={2} className="shrink">
+      <View className="flex-1 pr-1">
+        <View className="min-h-6 flex-row flex-wrap content-center items-center gap-x-1.5">
+          <Text
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            className="max-w-full"
+          >
             {name}
           </Text>
           {personalBest && <ShortPersonalBestBadge />}
         </View>
-        <View
-          className="h-1.25 rounded-full bg-accent"
-          style={{ width: `${computeBarPercent(best, topValue)}%` }}
-        />
+        {best !== null && topValue !== null ? (
+          <ResultBar value={best} topValue={topValue} />
+        ) : (
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+            {t('history.session.noResult')}
+          </Text>
+        )}
       </View>
       <ResultValue metric={metric} value={best} />
       <Icon icon={ChevronRight} size={18} color="muted" />

@@ -1,9 +1,10 @@
-import { ListGroupItem, ScreenList, SegmentedControl, Spinner, Text } from '@airmark/ui';
+import { ListGroupItem, ScreenList, SegmentedControl, Text } from '@airmark/ui';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SessionDetail } from '@/application/history/sessionDetail';
+import { LoadingCard } from '@/components/LoadingCard';
 import { sortByDecline } from '@/domain/history/baseline';
 import type { Protocol } from '@/domain/protocols/protocol';
 
@@ -86,7 +87,7 @@ export const ResultList = memo(function ResultList({
           />
         </View>
       }
-      ListEmptyComponent={<Spinner />}
+      ListEmptyComponent={<LoadingCard message={t('history.baseline.loading')} />}
       ListFooterComponent={view === 'baseline' ? <BaselineMethod /> : null}
     />
   );

@@ -1,4 +1,4 @@
-import { Button, Card, Text } from '@airmark/ui';
+import { Button, Card, MAX_ROW_FONT_SCALE, Text } from '@airmark/ui';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,11 +40,11 @@ export const SetCard = memo(function SetCard({
     <Card className="gap-3 pt-3 pb-1.5">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text role="heading" variant="bodyStrong">
+          <Text role="heading" variant="bodyStrong" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
             {set.protocolSnapshot.name}
           </Text>
-          <View className="min-h-7 flex-row flex-wrap content-center items-center gap-x-2">
-            <Text variant="caption" color="muted">
+          <View className="min-h-7 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
               {isCurrentSet ? t('history.inProgress') : formatTime(Date.parse(set.startedAt))}
             </Text>
             {personalBest && hasPersonalBest && <PersonalBestBadge personalBest={personalBest} />}
