@@ -8,7 +8,7 @@ import type { TimeRange } from '@/domain/periods/period';
 const MIN_VALUE_MARGINS: Record<Metric, number> = { height: 1.5, rsi: 0.05, air: 5, ground: 5 };
 const VALUE_MARGIN_RATIO = 0.1;
 const MAX_DAY_PRECISION_SPAN_DAYS = 300;
-/** As many as fit on a 320 pt phone. */
+/** As many as fit on a 320 pt phone at the default text size. */
 const MAX_INTERVAL_COUNTS = { day: 3, month: 2 };
 
 type TimeAxis = { ticksMs: number[]; precision: 'hour' | 'day' | 'month' };
@@ -21,15 +21,19 @@ export function computeValueDomain(metric: Metric, values: readonly number[]): [
   return [Math.max(0, minValue - margin), maxValue + margin];
 }
 
-/** Puts a tick at each end of the range, and between them on evenly spaced, distinct days. */
-export function buildTimeAxis({ startMs, endMs }: TimeRange): TimeAxis {
+/**
+ * Puts a tick at each end of the range, and between them on evenly spaced, distinct days.
+ * `labelScale` is the labels' font size relative to the default, and must not exceed 2.
+ */
+export function buildTimeAxis({ startMs, endMs }: TimeRange, labelScale: number): TimeAxis {
   if (startMs === endMs) return { ticksMs: [startMs], precision: 'day' };
   const spanDays = differenceInCalendarDays(endMs, startMs);
   if (spanDays === 0) return { ticksMs: [startMs, endMs], precision: 'hour' };
 
   const precision = spanDays > MAX_DAY_PRECISION_SPAN_DAYS ? 'month' : 'day';
+  const maxIntervalCount = Math.floor(MAX_INTERVAL_COUNTS[precision] / labelScale);
   // An interval spans about two days or more, or rounding to whole days would crowd the labels.
-  const intervalCount = Math.min(Math.ceil(spanDays / 2), MAX_INTERVAL_COUNTS[precision]);
+  const intervalCount = Math.min(Math.ceil(spanDays / 2), maxIntervalCount);
   const leadingTicksMs = Array.from({ length: intervalCount }, (_, index) =>
     addDays(startMs, Math.round((index * spanDays) / intervalCount)).getTime(),
   );

@@ -22,7 +22,7 @@ export const charts = {
     datePattern: 'MMM d, yyyy',
   },
   // date-fns format patterns.
-  axisPatterns: { hour: 'MMM d, h:mm a', day: 'MMM d', month: 'MMM yyyy' },
+  axisPatterns: { hour: 'h:mm a', day: 'MMM d', month: 'MMM yyyy' },
   latest: 'Latest',
   since: 'since {{date}}',
   noChange: 'No change',

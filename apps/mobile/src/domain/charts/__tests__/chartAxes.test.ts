@@ -2,11 +2,9 @@ import { formatLocalDate } from '@/domain/periods/localDate';
 
 import { buildTimeAxis, computeValueDomain } from '../chartAxes';
 
-function describeTimeAxis(start: string, end: string) {
-  const { ticksMs, precision } = buildTimeAxis({
-    startMs: Date.parse(start),
-    endMs: Date.parse(end),
-  });
+function describeTimeAxis(start: string, end: string, labelScale = 1) {
+  const range = { startMs: Date.parse(start), endMs: Date.parse(end) };
+  const { ticksMs, precision } = buildTimeAxis(range, labelScale);
   return { dates: ticksMs.map(formatLocalDate), precision };
 }
 
@@ -46,6 +44,14 @@ describe('buildTimeAxis', () => {
       '2026-03-08',
       '2026-03-15',
       '2026-03-22',
+    ]);
+  });
+
+  it('has fewer ticks for larger labels', () => {
+    expect(describeTimeAxis('2026-03-01T15:00', '2026-03-21T15:00', 1.5).dates).toEqual([
+      '2026-03-01',
+      '2026-03-11',
+      '2026-03-21',
     ]);
   });
 

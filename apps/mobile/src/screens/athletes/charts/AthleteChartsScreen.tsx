@@ -1,10 +1,10 @@
-import { IconButton, Screen, Spinner } from '@airmark/ui';
+import { IconButton, Screen, ScreenScrollView } from '@airmark/ui';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { loadAthleteResults } from '@/application/history/resultQueries';
+import { LoadingCard } from '@/components/LoadingCard';
 import { NavigationBar } from '@/components/NavigationBar';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { LONG_SLICE_MS } from '@/data/local/runInSlices';
@@ -47,9 +47,9 @@ export function AthleteChartsScreen({
       }
     >
       {results === undefined ? (
-        <View className="flex-1 justify-center">
-          <Spinner />
-        </View>
+        <ScreenScrollView>
+          <LoadingCard message={t('history.athlete.loading')} />
+        </ScreenScrollView>
       ) : (
         <AthleteCharts athleteId={athleteId} results={results} />
       )}

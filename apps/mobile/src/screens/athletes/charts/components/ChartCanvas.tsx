@@ -3,6 +3,7 @@ import { useFont } from '@shopify/react-native-skia';
 import { format } from 'date-fns/format';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Area, CartesianChart, Line, Scatter } from 'victory-native';
 
 import { buildTimeAxis, computeValueDomain } from '@/domain/charts/chartAxes';
@@ -10,7 +11,8 @@ import type { ChartSeries } from '@/domain/charts/chartSeries';
 import { formatMetricValue, roundForDisplay, type LengthUnit } from '@/domain/metrics/units';
 
 const AXIS_FONT_SIZE = 11;
-const TOOLTIP_CLEARANCE = 18;
+const MAX_LABEL_SCALE = 1.5;
+const TOOLTIP_CLEARANCE = 22;
 /** With more points, their markers would merge into a band. */
 const MAX_MARKER_COUNT = 32;
 
@@ -37,14 +39,19 @@ export const ChartCanvas = memo(function ChartCanvas({
 }: ChartCanvasProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const font = useFont(BODY_FONT_ASSET, AXIS_FONT_SIZE);
+  // Skia's text does not follow the system's text size.
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const font = useFont(BODY_FONT_ASSET, AXIS_FONT_SIZE * labelScale);
   const { metric, firstPoint, lastPoint, allTimeBest } = series;
   const data = series.points.map(({ timeMs, value }) => ({
     timeMs,
     value: roundForDisplay(metric, value, units),
   }));
   const values = data.map(({ value }) => value);
-  const timeAxis = buildTimeAxis({ startMs: firstPoint.timeMs, endMs: lastPoint.timeMs });
+  const timeAxis = buildTimeAxis(
+    { startMs: firstPoint.timeMs, endMs: lastPoint.timeMs },
+    labelScale,
+  );
   const hasMarkers = data.length <= MAX_MARKER_COUNT;
   const lineColor = colors['accent-text'];
   const labelStyle = { font, labelColor: colors.muted, labelOffset: 8 };
@@ -55,7 +62,7 @@ export const ChartCanvas = memo(function ChartCanvas({
       xKey="timeMs"
       yKeys={['value']}
       domain={{ y: computeValueDomain(metric, values) }}
-      padding={{ top: TOOLTIP_CLEARANCE }}
+      padding={{ top: TOOLTIP_CLEARANCE * labelScale }}
       domainPadding={{ left: 10, right: 10 }}
       xAxis={{
         ...labelStyle,

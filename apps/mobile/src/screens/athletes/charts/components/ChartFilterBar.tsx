@@ -1,4 +1,4 @@
-import { Chip, OptionSheet, SegmentedControl, Tile } from '@airmark/ui';
+import { Chip, OptionSheet, SegmentedControl, Tile, useIsNarrowWindow } from '@airmark/ui';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,8 +21,10 @@ type ChartFilterBarProps = {
 
 export function ChartFilterBar({ filter, protocols, onChange }: ChartFilterBarProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [openSheet, setOpenSheet] = useState<'protocol' | 'aggregate' | null>(null);
   const protocolName = filter.protocol?.name ?? t('charts.allProtocols');
+  const aggregateName = t(`charts.aggregates.${filter.aggregate}`);
   return (
     <>
       <SegmentedControl
@@ -31,20 +33,19 @@ export function ChartFilterBar({ filter, protocols, onChange }: ChartFilterBarPr
         value={filter.metric}
         onChange={metric => onChange({ metric })}
       />
-      <View className="-my-1 flex-row gap-2">
+      <View className="-my-1 flex-row flex-wrap gap-x-2">
         <Chip
           hasMenu
           label={protocolName}
           accessibilityLabel={`${t('charts.protocol')}: ${protocolName}`}
           onPress={() => setOpenSheet('protocol')}
         />
-        <View>
-          <Chip
-            hasMenu
-            label={t(`charts.aggregates.${filter.aggregate}`)}
-            onPress={() => setOpenSheet('aggregate')}
-          />
-        </View>
+        <Chip
+          hasMenu
+          label={isNarrow ? t(`charts.${filter.aggregate}`) : aggregateName}
+          accessibilityLabel={aggregateName}
+          onPress={() => setOpenSheet('aggregate')}
+        />
       </View>
       {openSheet === 'protocol' && (
         <OptionSheet<string | null>

@@ -1,4 +1,4 @@
-import { Statistic, Text } from '@airmark/ui';
+import { MAX_ROW_FONT_SCALE, Statistic, Text } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +25,12 @@ function AllTimeBestLegend({
   return (
     <View className="mt-2 flex-row items-center justify-center gap-2">
       {isPlotted && <View className="size-3 rounded-full border-2 border-foreground bg-gold" />}
-      <Text variant="caption" color="muted" className="shrink">
+      <Text
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        className="shrink"
+      >
         {`${label} ${formatText(metric, allTimeBest.value)} · ${formatDate(allTimeBest.timeMs, 'day')}`}
       </Text>
     </View>
@@ -38,16 +43,21 @@ export function ChartPanel({ series }: ChartPanelProps): ReactElement {
   const { formatDate } = useDateLabels();
   return (
     <>
-      <View className="flex-row flex-wrap items-start gap-2">
+      <View className="flex-row items-start gap-3">
         <Statistic
           label={t('charts.latest')}
           size="large"
           {...formatParts(series.metric, series.lastPoint.value)}
         />
         {series.points.length > 1 && (
-          <View className="items-end gap-1">
+          <View className="shrink items-end gap-1">
             <ChangeBadge series={series} />
-            <Text variant="caption" color="muted">
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+              className="text-right"
+            >
               {t('charts.since', { date: formatDate(series.firstPoint.timeMs, 'day') })}
             </Text>
           </View>

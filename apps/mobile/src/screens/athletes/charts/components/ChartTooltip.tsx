@@ -38,7 +38,7 @@ export function ChartTooltip({
         <Circle cx={x} cy={y} r={9} fill="none" stroke={colors['accent-text']} strokeWidth={2} />
       </Svg>
       <View
-        className="absolute -top-7 left-0 items-center rounded-tile bg-foreground px-3 py-1.5"
+        className="absolute -top-6 left-0 items-center rounded-tile bg-foreground px-3 py-1.5"
         style={{ transform: [{ translateX }], opacity: width === 0 ? 0 : 1 }}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
