@@ -4,7 +4,14 @@ export const csvExport = {
   scopes: { athlete: 'Athlete', roster: 'Roster', session: 'Session' },
   choose: { athlete: 'Choose an athlete', roster: 'Choose a roster', session: 'Choose a session' },
   noAthletes: 'No athletes yet',
+  noAthletesHint: 'Add them to a roster first.',
   noSessions: 'No sessions yet',
+  noSessionsHint: 'Run a session, then export it here.',
+  loadingSessions: 'Loading sessions…',
+  unselected: {
+    title: 'Nothing chosen yet',
+    message: 'Choose what to export above. You’ll get a spreadsheet file with one row per jump.',
+  },
   dates: 'Dates',
   contents: 'Metric units · deleted jumps left out',
   totals: { jumpCount: 'Jumps', athleteCount: 'Athletes', sessionCount: 'Sessions' },
@@ -14,9 +21,9 @@ export const csvExport = {
   empty: {
     title: 'Nothing to export',
     period: 'There are no jumps on these dates. Try a longer period.',
-    athlete: 'This athlete has no jumps yet.',
-    roster: 'This roster has no jumps yet.',
-    session: 'This session has no jumps.',
+    athlete: 'This athlete has no jumps yet. Choose another, or run a session first.',
+    roster: 'This roster has no jumps yet. Choose another, or run a session first.',
+    session: 'This session has no jumps. Choose another.',
   },
   failure: {
     write: {

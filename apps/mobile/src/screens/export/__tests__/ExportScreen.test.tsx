@@ -49,6 +49,14 @@ describe('the preview', () => {
     expect(screen.getByLabelText('Jumps: 4')).toBeOnTheScreen();
   });
 
+  it('asks for a choice while no session is chosen', async () => {
+    await openAthleteExport();
+
+    await pressControl('radio', 'Session');
+
+    expect(screen.getByText('Nothing chosen yet')).toBeOnTheScreen();
+  });
+
   it('applies the period to a chosen session', async () => {
     await openAthleteExport();
     await pressControl('radio', 'Session');
@@ -95,7 +103,9 @@ describe('the preview', () => {
 
     await pressButton(/Hana/);
 
-    expect(screen.getByText('This athlete has no jumps yet.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('This athlete has no jumps yet. Choose another, or run a session first.'),
+    ).toBeOnTheScreen();
   });
 });
 

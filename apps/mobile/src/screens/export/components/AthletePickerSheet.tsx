@@ -25,7 +25,12 @@ export function AthletePickerSheet({ onSelect, onClose }: AthletePickerSheetProp
         keyExtractor: athlete => athlete.id,
         ListEmptyComponent:
           athletes.length === 0 ? (
-            <StatusView isCompact icon={Users} title={t('csvExport.noAthletes')} />
+            <StatusView
+              isCompact
+              icon={Users}
+              title={t('csvExport.noAthletes')}
+              message={t('csvExport.noAthletesHint')}
+            />
           ) : (
             <NoAthleteMatches />
           ),

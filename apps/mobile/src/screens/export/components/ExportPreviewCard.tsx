@@ -1,5 +1,6 @@
 import {
   Card,
+  MAX_ROW_FONT_SCALE,
   ProgressBar,
   Spinner,
   Statistic,
@@ -19,22 +20,34 @@ import type { ExportPreview } from '../useExportPreview';
 
 const TOTAL_NAMES = ['jumpCount', 'athleteCount', 'sessionCount'] as const;
 
+type EmptyCardProps = { title: string; message: string };
+
+function EmptyCard({ title, message }: EmptyCardProps): ReactElement {
+  return (
+    <Card>
+      <StatusView isCompact icon={FileSpreadsheet} tone="neutral" title={title} message={message} />
+    </Card>
+  );
+}
+
 type ExportPreviewCardProps = { scope: ExportScope; preview: ExportPreview };
 
-export function ExportPreviewCard({ scope, preview }: ExportPreviewCardProps): ReactElement | null {
+export function ExportPreviewCard({ scope, preview }: ExportPreviewCardProps): ReactElement {
   const { t } = useTranslation();
-  if (preview.status === 'noSource') return null;
+  if (preview.status === 'noSource') {
+    return (
+      <EmptyCard
+        title={t('csvExport.unselected.title')}
+        message={t('csvExport.unselected.message')}
+      />
+    );
+  }
   if (preview.status === 'noJumps' || preview.status === 'noJumpsInRange') {
     return (
-      <Card>
-        <StatusView
-          isCompact
-          icon={FileSpreadsheet}
-          tone="neutral"
-          title={t('csvExport.empty.title')}
-          message={t(`csvExport.empty.${preview.status === 'noJumps' ? scope : 'period'}`)}
-        />
-      </Card>
+      <EmptyCard
+        title={t('csvExport.empty.title')}
+        message={t(`csvExport.empty.${preview.status === 'noJumps' ? scope : 'period'}`)}
+      />
     );
   }
 
@@ -46,8 +59,10 @@ export function ExportPreviewCard({ scope, preview }: ExportPreviewCardProps): R
           <Spinner />
         </Tile>
         <View className="flex-1">
-          <Text variant="bodyStrong">{isReady ? preview.fileName : t('csvExport.loading')}</Text>
-          <Text variant="caption" color="muted">
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+            {isReady ? preview.fileName : t('csvExport.loading')}
+          </Text>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
             {t('csvExport.contents')}
           </Text>
         </View>

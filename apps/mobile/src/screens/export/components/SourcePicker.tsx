@@ -6,13 +6,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EXPORT_SCOPES } from '@/application/export/exportSource';
+import { joinCaption } from '@/components/results/joinText';
 import { RosterPickerSheet } from '@/components/rosters/RosterPickerSheet';
 import { formatAthleteName } from '@/domain/rosters/athleteName';
+import { useDateLabels } from '@/hooks/useDateLabels';
 
 import { AthletePickerSheet } from './AthletePickerSheet';
 import { SessionPickerSheet } from './SessionPickerSheet';
 import type { SourceSelection } from '../useExportSource';
-import { useSessionTitle } from '../useSessionTitle';
 
 const SCOPE_ICONS = { athlete: User, roster: Users, session: CalendarDays };
 
@@ -21,13 +22,16 @@ function useSourceLabels({ scope, records }: SourceSelection): {
   subtitle?: string;
 } {
   const { t } = useTranslation();
-  const formatSessionTitle = useSessionTitle();
+  const { formatDayTitle, formatTime } = useDateLabels();
   if (records === undefined) return { title: t(`csvExport.choose.${scope}`) };
 
   const { roster, rosterSize, athlete, session } = records;
   if (athlete) return { title: formatAthleteName(athlete), subtitle: roster.name };
-  if (session)
-    return { title: formatSessionTitle(Date.parse(session.startedAt)), subtitle: roster.name };
+  if (session) {
+    const startedAtMs = Date.parse(session.startedAt);
+    const title = joinCaption([formatDayTitle(startedAtMs), formatTime(startedAtMs)]);
+    return { title, subtitle: roster.name };
+  }
   return { title: roster.name, subtitle: t('common.athleteCount', { count: rosterSize }) };
 }
 
