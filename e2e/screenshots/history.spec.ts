@@ -94,6 +94,9 @@ test('an athlete’s sets', async ({ page }) => {
   await page.getByRole('button', { name: 'Personal best' }).first().click();
   await pressButton(page, 'Profile');
   await captureScreen(page, 'athlete-detail');
+  await page.getByRole('button', { name: 'Charts' }).hover();
+  await page.mouse.wheel(0, 400);
+  await captureScreen(page, 'athlete-detail-scrolled');
 });
 
 test('the open session', async ({ page }) => {

@@ -27,7 +27,7 @@ export function Statistic({
       </Text>
       <Measurement value={value} unit={unit} size={size} />
       {captions.map(caption => (
-        <Text key={caption} variant="caption" color="muted" numberOfLines={2}>
+        <Text key={caption} variant="caption" color="muted">
           {caption}
         </Text>
       ))}

@@ -1,10 +1,11 @@
-import { IconButton, ListGroupItem, Screen, ScreenList, Spinner } from '@airmark/ui';
+import { IconButton, ListGroupItem, Screen, ScreenList } from '@airmark/ui';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { loadAthleteOverview } from '@/application/history/athleteOverview';
+import { LoadingCard } from '@/components/LoadingCard';
 import { NavigationBar } from '@/components/NavigationBar';
 import type { LocalDatabase } from '@/data/local/localDatabase';
 import { LONG_SLICE_MS } from '@/data/local/runInSlices';
@@ -51,7 +52,11 @@ export function AthleteDetailScreen({
         ListHeaderComponent={
           <View className="gap-3.5">
             <AthleteTitle athlete={athlete} />
-            {overview ? <AthleteSummary athlete={athlete} overview={overview} /> : <Spinner />}
+            {overview ? (
+              <AthleteSummary athlete={athlete} overview={overview} />
+            ) : (
+              <LoadingCard message={t('history.athlete.loading')} />
+            )}
           </View>
         }
       />

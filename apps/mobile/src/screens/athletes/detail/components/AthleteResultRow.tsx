@@ -1,7 +1,8 @@
-import { ListRow } from '@airmark/ui';
+import { ListRow, useIsNarrowWindow } from '@airmark/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { joinLabel } from '@/components/results/joinText';
 import { ShortPersonalBestBadge } from '@/components/results/PersonalBestBadge';
@@ -21,6 +22,7 @@ type AthleteResultRowProps = { result: AthleteResult; allResults: readonly Athle
 export function AthleteResultRow({ result, allResults }: AthleteResultRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { units, formatText } = useMetricFormat();
   const { sessionId, athleteId, protocol, startedAtMs } = result;
   const title = useDateLabels().formatDayTitle(startedAtMs);
@@ -42,10 +44,14 @@ export function AthleteResultRow({ result, allResults }: AthleteResultRowProps):
       title={title}
       subtitle={protocol.name}
       trailing={
-        <>
+        <View
+          className={
+            isNarrow ? 'flex-col-reverse items-end gap-0.5' : 'flex-row items-center gap-3'
+          }
+        >
           {isPersonalBest && <ShortPersonalBestBadge />}
           <ResultValue metric={metric} value={best} />
-        </>
+        </View>
       }
       hasChevron
       onPress={() =>

@@ -1,6 +1,7 @@
-import { Card, Statistic, StatisticRow } from '@airmark/ui';
+import { Card, ListGroup, ListRow, Measurement, Statistic, useIsNarrowWindow } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { AthleteOverview } from '@/application/history/athleteOverview';
 import { useProtocolText } from '@/components/protocols/useProtocolText';
@@ -16,6 +17,7 @@ export function OtherMetricsCard({ metrics }: OtherMetricsCardProps): ReactEleme
   const { t } = useTranslation();
   const { formatParts } = useMetricFormat();
   const { getShortName } = useProtocolText();
+  const isNarrow = useIsNarrowWindow();
 
   function abbreviateProtocol(protocol: Protocol): string {
     return protocol.id === COUNTERMOVEMENT.id
@@ -34,20 +36,34 @@ export function OtherMetricsCard({ metrics }: OtherMetricsCardProps): ReactEleme
       : [...captions, `(${abbreviateProtocol(recent.result.protocol)})`];
   }
 
-  return (
-    <Card>
-      <StatisticRow>
-        {metrics.map(({ metric, overview }) => (
-          <Statistic
-            key={metric}
-            label={t(`history.athlete.bestLabels.${metric}`)}
-            captions={
-              overview ? listCaptions(metric, overview) : [t('history.athlete.notMeasured')]
-            }
-            {...formatParts(metric, overview?.best.value ?? null)}
+  const statistics = metrics.map(({ metric, overview }) => ({
+    label: t(`history.athlete.bestLabels.${metric}`),
+    captions: overview ? listCaptions(metric, overview) : [t('history.athlete.notMeasured')],
+    ...formatParts(metric, overview?.best.value ?? null),
+  }));
+
+  if (isNarrow) {
+    return (
+      <ListGroup>
+        {statistics.map(({ label, captions, value, unit }) => (
+          <ListRow
+            key={label}
+            accessible
+            title={label}
+            subtitle={captions.join('\n')}
+            trailing={<Measurement value={value} unit={unit} />}
           />
         ))}
-      </StatisticRow>
+      </ListGroup>
+    );
+  }
+  return (
+    <Card className="flex-row gap-3">
+      {statistics.map(statistic => (
+        <View key={statistic.label} className="flex-1">
+          <Statistic {...statistic} />
+        </View>
+      ))}
     </Card>
   );
 }
