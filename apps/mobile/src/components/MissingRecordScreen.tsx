@@ -1,5 +1,6 @@
 import { Button, Screen, ScreenScrollView, StatusView } from '@airmark/ui';
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,7 @@ export function MissingRecordScreen(props: MissingRecordScreenProps): ReactEleme
     <Screen header={<NavigationBar />}>
       <ScreenScrollView>
         <StatusView tone="neutral" {...props}>
-          <Button label={t('common.goBack')} onPress={leaveScreen} />
+          <Button icon={ChevronLeft} label={t('common.goBack')} onPress={leaveScreen} />
         </StatusView>
       </ScreenScrollView>
     </Screen>
