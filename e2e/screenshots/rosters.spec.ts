@@ -6,7 +6,7 @@ import { captureOnText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton, pressControl, setOnline } from '../support/interactions';
 import { openApp } from '../support/openApp';
-import { completeSetup } from '../support/sessionSteps';
+import { startSession } from '../support/sessionSteps';
 
 const roster = buildRoster({ name: 'Varsity Volleyball' });
 const maya = buildAthlete({
@@ -102,9 +102,11 @@ test('roster for a session', async ({ page }) => {
   await fillField(page, 'First name', 'Maya');
   await pressButton(page, 'Save athlete');
   await captureScreen(page, 'roster-detail-continue');
+});
 
-  await pressButton(page, 'Continue to session');
-  await completeSetup(page);
+test('deletions that an open session prevents', async ({ page }) => {
+  await openApp(page, { records: SMALL_ROSTER });
+  await startSession(page);
   await pressButton(page, 'End or leave session');
   await pressButton(page, 'Leave it open');
   await pressButton(page, 'More actions for Varsity Volleyball');
@@ -113,8 +115,8 @@ test('roster for a session', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, /^Varsity Volleyball/);
   await pressButton(page, 'Edit athletes');
-  await pressButton(page, 'Delete Maya');
-  await captureOnText(page, 'Maya is in the open session', 'athlete-delete-refused');
+  await pressButton(page, 'Delete Maya Okafor');
+  await captureOnText(page, 'Maya Okafor is in the open session', 'athlete-delete-refused');
 });
 
 test('athlete form', async ({ page }) => {
