@@ -12,7 +12,7 @@ export function Tile({ tone = 'accent', icon, children }: TileProps): ReactEleme
   const { backgroundClassName, color } = TONES[tone];
   return (
     <View
-      className={`h-10 min-w-10 items-center justify-center rounded-tile px-1 ${backgroundClassName}`}
+      className={`min-h-10 min-w-10 items-center justify-center rounded-tile p-1 ${backgroundClassName}`}
     >
       {icon ? <Icon icon={icon} color={color} /> : children}
     </View>
