@@ -50,7 +50,7 @@ it('cannot start without a selected athlete', async () => {
 
   await pressButton('Select none');
 
-  expect(screen.getByRole('button', { name: 'Select an athlete' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
 });
 
 it('asks for a mat when the link is lost', async () => {

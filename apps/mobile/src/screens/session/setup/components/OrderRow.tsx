@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AthleteName } from '@/components/athletes/AthleteName';
+import { joinCaption } from '@/components/results/joinText';
 import type { Athlete } from '@/domain/records/records';
 import { formatAthleteName } from '@/domain/rosters/athleteName';
 
@@ -53,8 +54,14 @@ export const OrderRow = memo(function OrderRow({
         const move = moves.find(({ name }) => name === nativeEvent.actionName);
         if (move) onMove(athlete, move.toIndex);
       }}
-      title={<AthleteName athlete={athlete} color={isSelected ? 'foreground' : 'muted'} showsBib />}
-      subtitle={isNarrow && targetText ? t('setup.targetValue', { value: targetText }) : undefined}
+      title={
+        <AthleteName
+          athlete={athlete}
+          color={isSelected ? 'foreground' : 'muted'}
+          showsBib={!isNarrow}
+        />
+      }
+      subtitle={isNarrow ? joinCaption([athlete.bib && `#${athlete.bib}`, targetText]) : undefined}
       leading={
         <Icon
           icon={isSelected ? CircleCheck : Circle}

@@ -17,9 +17,11 @@ export function StartFooter({ selectedCount, onStart }: StartFooterProps): React
   const status = useMatState(state => state.status);
   const name = useMatState(state => state.mat?.name) ?? t('mat.unnamed');
   const isConnected = status === 'connected';
+  const canStart = isConnected && selectedCount > 0;
 
-  function formatMatStatus(): string {
-    if (isConnected) return t('setup.matConnected', { name });
+  function describeStatus(): string {
+    if (canStart) return t('setup.matConnected', { name });
+    if (isConnected) return t('setup.noSelection');
     const isConnecting = isConnectionPending(status);
     return isConnecting ? t('setup.matConnecting', { name }) : t('setup.matRequired');
   }
@@ -27,18 +29,16 @@ export function StartFooter({ selectedCount, onStart }: StartFooterProps): React
   return (
     <>
       <View className="min-h-7 flex-row items-center justify-center gap-2">
-        <StatusDot color={isConnected ? 'success' : 'warning'} />
+        <StatusDot color={canStart ? 'success' : 'warning'} />
         <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5} className="shrink">
-          {formatMatStatus()}
+          {describeStatus()}
         </Text>
       </View>
       {isConnected ? (
         <Button
           icon={Play}
-          label={
-            selectedCount > 0 ? t('setup.start', { count: selectedCount }) : t('setup.noSelection')
-          }
-          isDisabled={selectedCount === 0}
+          label={t('setup.start', { count: selectedCount })}
+          isDisabled={!canStart}
           onPress={onStart}
         />
       ) : (
