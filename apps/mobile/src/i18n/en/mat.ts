@@ -83,7 +83,7 @@ export const mat = {
     },
     found: {
       title: 'Choose your mat',
-      message: 'The closest one usually has the strongest signal.',
+      message: 'A strong signal means it’s close by.',
     },
     noneFound: {
       title: 'No mats found',
