@@ -53,7 +53,7 @@ export const auth = {
   },
   errors: {
     invalidCredentials: 'That email and password don’t match.',
-    emailTaken: 'That email already has an account. Go back to sign in.',
+    emailTaken: 'That email already has an account. Go back to sign\u00A0in.',
     wrongPassword: 'That password isn’t right.',
     resetCodeInvalid: 'That code is wrong or has expired. Check it, or send a new one.',
     offline: 'You’re offline. Connect to the internet and try again.',

@@ -105,9 +105,9 @@ export const settings = {
     syncedMessage:
       'Everything is synced. Your data leaves this phone and comes back when you sign in.',
     unsyncedMessage_one:
-      '{{count, number}} change hasn’t synced yet. It stays on this phone until you sign in here again.',
+      '{{count, number}} change hasn’t synced yet. It stays on this phone until you sign in here with this account.',
     unsyncedMessage_other:
-      '{{count, number}} changes haven’t synced yet. They stay on this phone until you sign in here again.',
+      '{{count, number}} changes haven’t synced yet. They stay on this phone until you sign in here with this account.',
     openSessionTitle: 'End your session first',
     openSessionMessage: 'A session is still open on this phone. End it, then sign out.',
     goToSession: 'Go to session',

@@ -43,7 +43,7 @@ export function AuthForm({
     >
       <ScreenScrollView>
         {logo}
-        <View className={isNarrow ? 'gap-1.5' : 'gap-2.5 pt-2 pb-4'}>
+        <View className={isNarrow ? 'gap-1.5 py-1.5' : 'gap-2.5 pt-2 pb-4'}>
           <Text role="heading" variant={isNarrow ? 'headline' : 'title'}>
             {title}
           </Text>
