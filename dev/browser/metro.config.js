@@ -2,7 +2,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.resolveRequest = require('../../apps/mobile/metro.resolver');
 config.resolver.assetExts.push('wasm');
 
 module.exports = withUniwindConfig(config, {

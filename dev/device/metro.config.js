@@ -1,10 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.resolveRequest = require('../../apps/mobile/metro.resolver');
-
-module.exports = withUniwindConfig(config, {
+module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
   cssEntryFile: '../../apps/mobile/global.css',
   dtsFile: '../../apps/mobile/uniwind.generated.d.ts',
 });
