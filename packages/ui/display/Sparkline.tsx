@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
 import { useThemeColors } from '../theme/ThemeColors';
@@ -20,18 +19,16 @@ export function Sparkline({ values, width, height }: SparklineProps): ReactEleme
   }));
 
   return (
-    <View aria-hidden>
-      <Svg width={width} height={height}>
-        <Polyline
-          points={points.map(({ cx, cy }) => `${cx},${cy}`).join(' ')}
-          fill="none"
-          stroke={color}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-        <Circle {...points.at(-1)} r={3} fill={color} />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={width} height={height}>
+      <Polyline
+        points={points.map(({ cx, cy }) => `${cx},${cy}`).join(' ')}
+        fill="none"
+        stroke={color}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Circle {...points.at(-1)} r={3} fill={color} />
+    </Svg>
   );
 }

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { runAfterPaint } from '@/hooks/runAfterPaint';
 
-/** The rows that fit below the search field on a phone. */
-const IMMEDIATE_ROW_COUNT = 9;
+/** The rows that fit between the search field and the keyboard on a phone. */
+const IMMEDIATE_ROW_COUNT = 6;
 
 /**
  * Returns `rows`, except in the first frame after they change: there the lower rows keep their

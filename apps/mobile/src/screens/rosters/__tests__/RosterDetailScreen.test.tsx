@@ -34,6 +34,14 @@ describe('the athlete list', () => {
     expect(listRowLabels()).toEqual(['Sofía Álvarez, bib 4, 30.7 cm']);
   });
 
+  it('hides the header during a search, so that the matches fit above the keyboard', async () => {
+    await renderRosterDetail();
+
+    await typeText('Search name or bib', 'alvarez');
+
+    expect(screen.queryByRole('button', { name: 'Paste names' })).toBeNull();
+  });
+
   it('says when nobody matches', async () => {
     await renderRosterDetail();
 

@@ -1,5 +1,5 @@
 import { ScreenList, SearchField } from '@airmark/ui';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,22 +8,34 @@ import { NoAthleteMatches } from '@/components/athletes/NoAthleteMatches';
 import type { RosterTrend } from '@/domain/history/trends';
 import type { Athlete } from '@/domain/records/records';
 import { useAthleteSearch } from '@/hooks/useAthleteSearch';
+import { useSearchMode } from '@/hooks/useSearchMode';
 
 import { useDeferredLowerRows } from '../useDeferredLowerRows';
 import { AthleteListHeader } from './AthleteListHeader';
 import { AthleteRow } from './AthleteRow';
 
+type Row = { athlete: Athlete; isFirst: boolean; isLast: boolean };
+
+function buildRows(athletes: readonly Athlete[]): Row[] {
+  return athletes.map((athlete, index) => ({
+    athlete,
+    isFirst: index === 0,
+    isLast: index === athletes.length - 1,
+  }));
+}
+
 type AthleteListProps = {
   athletes: Athlete[];
   trend: RosterTrend | null | undefined;
-  /** Scrolls with the list, above the search field. */
+  /** Scrolls with the list, above the search field. A search hides it. */
   header: ReactNode;
 };
 
 export function AthleteList({ athletes, trend, header }: AthleteListProps): ReactElement {
   const { t } = useTranslation();
   const { query, setQuery, matches } = useAthleteSearch(athletes);
-  const rows = useDeferredLowerRows(matches);
+  const { isSearching, setIsSearchFocused } = useSearchMode(query);
+  const rows = useDeferredLowerRows(useMemo(() => buildRows(matches), [matches]));
   const [isEditing, setIsEditing] = useState(false);
   const [athleteToDelete, setAthleteToDelete] = useState<Athlete | null>(null);
   const hasMatches = matches.length > 0;
@@ -32,8 +44,13 @@ export function AthleteList({ athletes, trend, header }: AthleteListProps): Reac
     () => (
       <>
         <View className="gap-3.5">
-          {header}
-          <SearchField label={t('common.searchAthletes')} value={query} onChangeText={setQuery} />
+          {!isSearching && header}
+          <SearchField
+            label={t('common.searchAthletes')}
+            value={query}
+            onChangeText={setQuery}
+            onFocusChange={setIsSearchFocused}
+          />
         </View>
         {hasMatches && (
           <AthleteListHeader
@@ -44,7 +61,13 @@ export function AthleteList({ athletes, trend, header }: AthleteListProps): Reac
         )}
       </>
     ),
-    [header, query, setQuery, hasMatches, trend, isEditing, t],
+    [header, isSearching, query, setQuery, setIsSearchFocused, hasMatches, trend, isEditing, t],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => (
+      <AthleteRow {...item} trend={trend} isEditing={isEditing} onDelete={setAthleteToDelete} />
+    ),
+    [trend, isEditing],
   );
 
   return (
@@ -57,16 +80,7 @@ export function AthleteList({ athletes, trend, header }: AthleteListProps): Reac
             <NoAthleteMatches />
           </View>
         }
-        renderItem={({ item, index }) => (
-          <AthleteRow
-            athlete={item}
-            trend={trend}
-            isFirst={index === 0}
-            isLast={index === rows.length - 1}
-            isEditing={isEditing}
-            onDelete={setAthleteToDelete}
-          />
-        )}
+        renderItem={renderRow}
       />
       {athleteToDelete && (
         <DeleteAthleteDialog athlete={athleteToDelete} onClose={() => setAthleteToDelete(null)} />

@@ -6,16 +6,16 @@ import {
   SECTION_GAP,
   SectionHeader,
 } from '@airmark/ui';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { NoAthleteMatches } from '@/components/athletes/NoAthleteMatches';
 import type { Athlete } from '@/domain/records/records';
 import { useAthleteSearch } from '@/hooks/useAthleteSearch';
 import { useMetricFormat } from '@/hooks/useMetricFormat';
+import { useSearchMode } from '@/hooks/useSearchMode';
 
 import type { SetupDraft } from '../useSetupDraft';
 import { OrderRow } from './OrderRow';
@@ -63,10 +63,7 @@ export function OrderList({
   const { formatText } = useMetricFormat();
   const { athletes, choices } = draft;
   const { query, setQuery, matches } = useAthleteSearch(athletes);
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
-  // Android's back button hides the keyboard, but the field keeps its focus.
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const isSearching = query !== '' || (isSearchFocused && isKeyboardVisible);
+  const { isSearching, setIsSearchFocused } = useSearchMode(query);
 
   function renderRow({ item: athlete, drag, isActive }: RenderItemParams<Athlete>): ReactElement {
     const target = choices.targets.find(({ athleteId }) => athleteId === athlete.id);
