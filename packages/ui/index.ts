@@ -27,7 +27,7 @@ export { SwitchRow } from './forms/SwitchRow';
 export { TextField, type TextFieldProps } from './forms/TextField';
 export { PageTitle } from './layout/PageTitle';
 export { Screen } from './layout/Screen';
-export { ScreenList, ScreenScrollView } from './layout/ScreenContent';
+export { ScreenList, ScreenScrollView, type ScreenListRef } from './layout/ScreenContent';
 export { TopBar, type TopBarProps } from './layout/TopBar';
 export { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 export { ListGroup, ListGroupItem } from './lists/ListGroup';

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { use, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { use, useState, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import type { ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,8 +37,12 @@ export function ScreenScrollView({ children }: PropsWithChildren): ReactElement 
   );
 }
 
+export type ScreenListRef<Item> = FlashListRef<Item>;
+
+type ScreenListProps<Item> = FlashListProps<Item> & { ref?: Ref<ScreenListRef<Item>> };
+
 /** The virtualized body of a `Screen`. Its first frame renders only the visible rows. */
-export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
+export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
   const padding = useContentPadding();
   const [isLoaded, setIsLoaded] = useState(false);
   return (

@@ -3,6 +3,7 @@ import { listButtonLabels } from '@dev/testing/listButtonLabels';
 import { pullRemoteRecords, TOMBSTONE } from '@dev/testing/remoteRecords';
 import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   listStoredAthletes,
@@ -40,6 +41,15 @@ describe('the athlete list', () => {
     await typeText('Search name or bib', 'alvarez');
 
     expect(screen.queryByRole('button', { name: 'Paste names' })).toBeNull();
+  });
+
+  it('scrolls to the search field when a search starts', async () => {
+    await renderRosterDetail();
+    const scrollSpy = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+    await typeText('Search name or bib', 'alvarez');
+
+    expect(scrollSpy).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 
   it('says when nobody matches', async () => {

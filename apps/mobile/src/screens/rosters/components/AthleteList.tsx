@@ -1,5 +1,5 @@
-import { ScreenList, SearchField } from '@airmark/ui';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ScreenList, SearchField, type ScreenListRef } from '@airmark/ui';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,7 +34,8 @@ type AthleteListProps = {
 export function AthleteList({ athletes, trend, header }: AthleteListProps): ReactElement {
   const { t } = useTranslation();
   const { query, setQuery, matches } = useAthleteSearch(athletes);
-  const { isSearching, setIsSearchFocused } = useSearchMode(query);
+  const listRef = useRef<ScreenListRef<Row>>(null);
+  const { isSearching, setIsSearchFocused } = useSearchMode(query, listRef);
   const rows = useDeferredLowerRows(useMemo(() => buildRows(matches), [matches]));
   const [isEditing, setIsEditing] = useState(false);
   const [athleteToDelete, setAthleteToDelete] = useState<Athlete | null>(null);
@@ -73,6 +74,7 @@ export function AthleteList({ athletes, trend, header }: AthleteListProps): Reac
   return (
     <>
       <ScreenList
+        ref={listRef}
         data={rows}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={

@@ -8,6 +8,7 @@ import {
 } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 async function renderSetup(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ records: buildSquad(), ...options });
@@ -43,6 +44,15 @@ it('hides the plan during a search', async () => {
   await typeText('Search name or bib', 'petrov');
 
   expect(screen.queryByText('Countermovement ×3')).toBeNull();
+});
+
+it('scrolls to the search field when a search starts', async () => {
+  await renderSetup({ records: buildSquad(30) });
+  const scrollSpy = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await typeText('Search name or bib', 'petrov');
+
+  expect(scrollSpy).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
 
 it('cannot start without a selected athlete', async () => {

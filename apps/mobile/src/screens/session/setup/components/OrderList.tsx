@@ -6,10 +6,11 @@ import {
   SECTION_GAP,
   SectionHeader,
 } from '@airmark/ui';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { NoAthleteMatches } from '@/components/athletes/NoAthleteMatches';
 import type { Athlete } from '@/domain/records/records';
@@ -63,7 +64,8 @@ export function OrderList({
   const { formatText } = useMetricFormat();
   const { athletes, choices } = draft;
   const { query, setQuery, matches } = useAthleteSearch(athletes);
-  const { isSearching, setIsSearchFocused } = useSearchMode(query);
+  const listRef = useRef<FlatList<Athlete>>(null);
+  const { isSearching, setIsSearchFocused } = useSearchMode(query, listRef);
 
   function renderRow({ item: athlete, drag, isActive }: RenderItemParams<Athlete>): ReactElement {
     const target = choices.targets.find(({ athleteId }) => athleteId === athlete.id);
@@ -92,6 +94,7 @@ export function OrderList({
 
   return (
     <DraggableFlatList
+      ref={listRef}
       data={[...matches]}
       keyExtractor={athlete => athlete.id}
       renderItem={renderRow}
