@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/screens/ScreenProps';
@@ -9,13 +10,16 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
   const [email, setEmail] = useState(route.params.email);
   const [isCodeSent, setIsCodeSent] = useState(false);
 
+  // Every way back leads from the code step to the email step.
+  usePreventRemove(isCodeSent, () => setIsCodeSent(false));
+
   function showCodeStep(recipientEmail: string): void {
     setEmail(recipientEmail);
     setIsCodeSent(true);
   }
 
   return isCodeSent ? (
-    <ConfirmResetForm email={email} onBack={() => setIsCodeSent(false)} />
+    <ConfirmResetForm email={email} />
   ) : (
     <RequestResetForm initialEmail={email} onSent={showCodeStep} />
   );

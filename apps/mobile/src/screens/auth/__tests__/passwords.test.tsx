@@ -1,3 +1,4 @@
+import { spyOnBackButton } from '@dev/testing/backButton';
 import { countRequests } from '@dev/testing/countRequests';
 import {
   doubleTapButton,
@@ -93,6 +94,15 @@ describe('Forgot password', () => {
     await renderFilledCodeStep();
 
     await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
+  });
+
+  it('goes back to the email on Android’s back button', async () => {
+    const pressBackButton = spyOnBackButton();
+    await renderFilledCodeStep();
+
+    await pressBackButton();
 
     expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
   });

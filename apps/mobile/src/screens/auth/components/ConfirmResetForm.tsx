@@ -1,9 +1,9 @@
-import { TopBar } from '@airmark/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/forms/FormTextField';
+import { NavigationBar } from '@/components/NavigationBar';
 import { useAuth } from '@/hooks/useAuth';
 import { useCredentialSchemas } from '@/hooks/useCredentialSchemas';
 import { useServerForm } from '@/hooks/useServerForm';
@@ -12,9 +12,9 @@ import { AuthForm } from './AuthForm';
 import { NewPasswordField } from './CredentialFields';
 import { ResendCodeButton } from './ResendCodeButton';
 
-type ConfirmResetFormProps = { email: string; onBack: () => void };
+type ConfirmResetFormProps = { email: string };
 
-export function ConfirmResetForm({ email, onBack }: ConfirmResetFormProps): ReactElement {
+export function ConfirmResetForm({ email }: ConfirmResetFormProps): ReactElement {
   const { t } = useTranslation();
   const auth = useAuth();
   const { code, newPassword } = useCredentialSchemas();
@@ -28,7 +28,7 @@ export function ConfirmResetForm({ email, onBack }: ConfirmResetFormProps): Reac
   return (
     <AuthForm
       form={form}
-      header={<TopBar onDismiss={onBack} />}
+      header={<NavigationBar />}
       title={t('auth.confirmReset.title')}
       subtitle={t('auth.confirmReset.subtitle', { email })}
       submitLabel={t('auth.confirmReset.submit')}
