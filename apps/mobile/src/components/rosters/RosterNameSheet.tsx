@@ -1,11 +1,11 @@
-import { Button, Sheet } from '@airmark/ui';
+import { Button } from '@airmark/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createRoster } from '@/application/rosters/createRoster';
-import { DiscardChangesDialog } from '@/components/forms/DiscardChangesDialog';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { MAX_NAME_LENGTH } from '@/domain/records/limits';
 import type { Roster } from '@/domain/records/records';
@@ -27,7 +27,6 @@ export function RosterNameSheet({ roster, onClose, onSaved }: RosterNameSheetPro
   const { database } = useAccount();
   const { clock } = useServices();
   const saveOnce = useSaveOnce();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: roster?.name ?? '' },
     resolver: zodResolver(
@@ -51,27 +50,22 @@ export function RosterNameSheet({ roster, onClose, onSaved }: RosterNameSheetPro
   const submitForm = (): void => void handleSubmit(saveRoster)();
 
   return (
-    <>
-      <Sheet
-        title={t(roster ? 'rosters.rename' : 'rosters.create')}
-        hasUnsavedChanges={formState.isDirty}
-        onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      >
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('rosters.form.name')}
-          placeholder={t('rosters.form.namePlaceholder')}
-          autoFocus
-          autoCapitalize="words"
-          enterKeyHint="done"
-          onSubmitEditing={submitForm}
-        />
-        <Button label={t(roster ? 'common.save' : 'rosters.form.create')} onPress={submitForm} />
-      </Sheet>
-      {isConfirmingDiscard && (
-        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      )}
-    </>
+    <FormSheet
+      title={t(roster ? 'rosters.rename' : 'rosters.create')}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('rosters.form.name')}
+        placeholder={t('rosters.form.namePlaceholder')}
+        autoFocus
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <Button label={t(roster ? 'common.save' : 'rosters.form.create')} onPress={submitForm} />
+    </FormSheet>
   );
 }

@@ -1,12 +1,13 @@
-import { Button, Sheet, showToast } from '@airmark/ui';
-import { useState, type ReactElement } from 'react';
+import { Button, showToast } from '@airmark/ui';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { addWalkIn, appendToQueue } from '@/application/session/addWalkIn';
 import { selectAthlete } from '@/application/session/queueOperations';
-import { DiscardChangesDialog } from '@/components/forms/DiscardChangesDialog';
+import { NAME_INPUT_PROPS } from '@/components/athletes/athleteInputProps';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/forms/FormTextField';
 import type { Athlete } from '@/domain/records/records';
 import { formatAthleteName, type AthleteIdentity } from '@/domain/rosters/athleteName';
@@ -22,7 +23,6 @@ export function WalkInSheet({ sessionId, initialName, onClose }: WalkInSheetProp
   const { t } = useTranslation();
   const { database, liveSession } = useAccount();
   const saveOnce = useSaveOnce();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { form, unqueuedAthletes } = useWalkInForm(sessionId, initialName);
   const { control, handleSubmit, formState } = form;
   const typedName = useWatch({ control, name: 'name' });
@@ -50,47 +50,41 @@ export function WalkInSheet({ sessionId, initialName, onClose }: WalkInSheetProp
   }
 
   return (
-    <>
-      <Sheet
-        title={t('live.walkIn.title')}
-        subtitle={t('live.walkIn.subtitle')}
-        hasUnsavedChanges={formState.isDirty}
-        onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      >
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('live.walkIn.name')}
-          placeholder={t('live.walkIn.placeholder')}
-          hint={t('live.walkIn.hint')}
-          autoFocus
-          autoCapitalize="words"
-          autoCorrect={false}
-          enterKeyHint="done"
-          onSubmitEditing={() => void handleSubmit(queueWalkIn)()}
+    <FormSheet
+      title={t('live.walkIn.title')}
+      subtitle={t('live.walkIn.subtitle')}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
+      <FormTextField
+        {...NAME_INPUT_PROPS}
+        control={control}
+        name="name"
+        label={t('live.walkIn.name')}
+        placeholder={t('live.walkIn.placeholder')}
+        hint={t('live.walkIn.hint')}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={() => void handleSubmit(queueWalkIn)()}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          className="grow px-3"
+          label={t('live.walkIn.addToEnd')}
+          onPress={() => void handleSubmit(queueWalkIn)()}
         />
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="secondary"
-            className="grow px-3"
-            label={t('live.walkIn.addToEnd')}
-            onPress={() => void handleSubmit(queueWalkIn)()}
-          />
-          <Button
-            className="grow px-3"
-            label={t('live.walkIn.testNow')}
-            onPress={() => void handleSubmit(testWalkIn)()}
-          />
-        </View>
-        <RosterSuggestions
-          athletes={unqueuedAthletes}
-          query={typedName}
-          onSelect={testRosterAthlete}
+        <Button
+          className="grow px-3"
+          label={t('live.walkIn.testNow')}
+          onPress={() => void handleSubmit(testWalkIn)()}
         />
-      </Sheet>
-      {isConfirmingDiscard && (
-        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      )}
-    </>
+      </View>
+      <RosterSuggestions
+        athletes={unqueuedAthletes}
+        query={typedName}
+        onSelect={testRosterAthlete}
+      />
+    </FormSheet>
   );
 }

@@ -1,9 +1,9 @@
-import { Button, IconButton, Sheet } from '@airmark/ui';
+import { Button, IconButton } from '@airmark/ui';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardChangesDialog } from '@/components/forms/DiscardChangesDialog';
+import { FormSheet } from '@/components/forms/FormSheet';
 import type { Athlete } from '@/domain/records/records';
 import {
   hasSameScope,
@@ -38,7 +38,6 @@ export function TargetFormSheet({
 }: TargetFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const saveOnce = useSaveOnce();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const editedTarget = 'value' in subject ? subject : undefined;
   const otherTargets = targets.filter(
     target => !(editedTarget && hasSameScope(target, editedTarget)),
@@ -54,32 +53,27 @@ export function TargetFormSheet({
   }
 
   return (
-    <>
-      <Sheet
-        title={t(editedTarget ? 'targets.edit' : 'targets.add')}
-        action={
-          editedTarget && (
-            <IconButton
-              icon={Trash}
-              label={t('targets.remove')}
-              onPress={() => saveTargets(otherTargets)}
-            />
-          )
-        }
-        hasUnsavedChanges={formState.isDirty}
-        onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      >
-        <TargetFields
-          control={control}
-          athletes={athletes}
-          otherTargets={otherTargets}
-          onSubmit={submitForm}
-        />
-        <Button label={t('targets.save')} onPress={submitForm} />
-      </Sheet>
-      {isConfirmingDiscard && (
-        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      )}
-    </>
+    <FormSheet
+      title={t(editedTarget ? 'targets.edit' : 'targets.add')}
+      action={
+        editedTarget && (
+          <IconButton
+            icon={Trash}
+            label={t('targets.remove')}
+            onPress={() => saveTargets(otherTargets)}
+          />
+        )
+      }
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
+      <TargetFields
+        control={control}
+        athletes={athletes}
+        otherTargets={otherTargets}
+        onSubmit={submitForm}
+      />
+      <Button label={t('targets.save')} onPress={submitForm} />
+    </FormSheet>
   );
 }
