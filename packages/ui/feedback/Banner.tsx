@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { MAX_ROW_FONT_SCALE } from '../lists/ListRow';
 import { TONES, type Tone } from '../theme/tones';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -27,11 +28,11 @@ export function Banner({
       <Icon icon={icon} color={color} />
       <View className="flex-1">
         {title ? (
-          <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.5}>
+          <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
             {title}
           </Text>
         ) : null}
-        <Text variant="caption" color={color} maxFontSizeMultiplier={1.5}>
+        <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
           {message}
         </Text>
       </View>

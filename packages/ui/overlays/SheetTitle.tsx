@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../display/Text';
+import { MAX_ROW_FONT_SCALE } from '../lists/ListRow';
 
 export type SheetTitleProps = { title: string; subtitle?: string; action?: ReactNode };
 
@@ -13,7 +14,7 @@ export function SheetTitle({ title, subtitle, action }: SheetTitleProps): ReactE
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

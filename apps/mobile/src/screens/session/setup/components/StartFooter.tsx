@@ -1,4 +1,4 @@
-import { Button, StatusDot, Text } from '@airmark/ui';
+import { Button, MAX_ROW_FONT_SCALE, StatusDot, Text } from '@airmark/ui';
 import { useNavigation } from '@react-navigation/native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Play from 'lucide-react-native/icons/play';
@@ -30,7 +30,12 @@ export function StartFooter({ selectedCount, onStart }: StartFooterProps): React
     <>
       <View className="min-h-7 flex-row items-center justify-center gap-2">
         <StatusDot color={canStart ? 'success' : 'warning'} />
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5} className="shrink">
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+          className="shrink"
+        >
           {describeStatus()}
         </Text>
       </View>
