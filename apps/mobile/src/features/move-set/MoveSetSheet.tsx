@@ -46,21 +46,17 @@ type MoveSetSheetProps = {
   onClose: () => void;
   /** Called after `onClose`, once the move is saved. */
   onMoved?: () => void;
-  onUndone?: () => void;
 };
 
-export function MoveSetSheet({ set, onClose, onMoved, onUndone }: MoveSetSheetProps): ReactElement {
+export function MoveSetSheet({ set, onClose, onMoved }: MoveSetSheetProps): ReactElement {
   const { t } = useTranslation();
   const { owner, candidates } = useLocalQuery(
     useCallback((database: LocalDatabase) => getMoveOptions(database, set), [set]),
   );
   const { query, setQuery, matches } = useAthleteSearch(candidates);
-  const moveSet = useMoveSet(set, {
-    onMoved() {
-      onClose();
-      onMoved?.();
-    },
-    onUndone,
+  const moveSet = useMoveSet(set, () => {
+    onClose();
+    onMoved?.();
   });
   const jumps = t('common.jumpCount', { count: set.jumps.length });
 

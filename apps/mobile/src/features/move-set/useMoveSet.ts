@@ -6,20 +6,15 @@ import { formatAthleteName } from '@/domain/rosters/athleteName';
 import { useAccount } from '@/hooks/useAccount';
 import { useSave, useSaveOnce } from '@/hooks/useSave';
 
-type MoveSetCallbacks = { onMoved: () => void; onUndone?: () => void };
-
 /** Returns a function that moves `set` to an athlete, once, and offers to undo the move. */
-export function useMoveSet(
-  set: JumpSet,
-  { onMoved, onUndone }: MoveSetCallbacks,
-): (athlete: Athlete) => void {
+export function useMoveSet(set: JumpSet, onMoved: () => void): (athlete: Athlete) => void {
   const { t } = useTranslation();
   const { database } = useAccount();
   const save = useSave();
   const saveOnce = useSaveOnce();
 
   function undoMove(): void {
-    if (save(() => database.sets.update(set.id, { athleteId: set.athleteId }))) onUndone?.();
+    save(() => database.sets.update(set.id, { athleteId: set.athleteId }));
   }
 
   return athlete => {
