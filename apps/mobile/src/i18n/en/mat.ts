@@ -46,7 +46,7 @@ export const mat = {
     },
   },
   phases: {
-    asking: {
+    requestingPermission: {
       title: 'Allow Bluetooth',
       message: 'Airmark uses Bluetooth to find your mat and time each jump.',
     },

@@ -2,7 +2,7 @@ import type { BluetoothState, ScanFailure } from '@/platform/mat/MatClient';
 import { isConnectionPending, type MatState } from '@/stores/matStore';
 
 export type PairingPhase =
-  | 'asking'
+  | 'requestingPermission'
   | Exclude<BluetoothState, 'ready'>
   | 'scanning'
   | ScanFailure
@@ -18,7 +18,7 @@ export function getPairingPhase({
   scanStatus,
   nearbyMats,
 }: MatState): PairingPhase {
-  if (bluetoothState === 'unknown') return 'asking';
+  if (bluetoothState === 'unknown') return 'requestingPermission';
   if (bluetoothState !== 'ready') return bluetoothState;
   if (status === 'connected' || status === 'connectFailed') return status;
   if (isConnectionPending(status)) return 'connecting';

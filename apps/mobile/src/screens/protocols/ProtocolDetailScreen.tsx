@@ -12,7 +12,7 @@ import { useLocalQuery } from '@/hooks/useLocalQuery';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
 import { InstructionCard } from './components/InstructionCard';
-import { MissingProtocol } from './components/MissingProtocol';
+import { MissingProtocolScreen } from './components/MissingProtocolScreen';
 import { ProtocolActions } from './components/ProtocolActions';
 import { ProtocolGuide } from './components/ProtocolGuide';
 import { ProtocolSettings } from './components/ProtocolSettings';
@@ -25,7 +25,7 @@ export function ProtocolDetailScreen({ route }: ScreenProps<'ProtocolDetail'>): 
   const protocol = useLocalQuery(
     useCallback((database: LocalDatabase) => getProtocol(database, protocolId), [protocolId]),
   );
-  if (protocol === undefined) return <MissingProtocol />;
+  if (protocol === undefined) return <MissingProtocolScreen />;
 
   const origin = t(protocol.isDefault ? 'protocols.detail.default' : 'protocols.detail.custom');
   return (

@@ -8,7 +8,7 @@ import { buildCopyName } from '@/domain/protocols/protocolFormValues';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
-import { MissingProtocol } from './components/MissingProtocol';
+import { MissingProtocolScreen } from './components/MissingProtocolScreen';
 import { ProtocolEditor } from './components/ProtocolEditor';
 
 export function ProtocolEditorScreen({
@@ -27,6 +27,6 @@ export function ProtocolEditorScreen({
   // Read once, so that a change from another phone cannot discard what is being typed.
   const [source] = useState(readSource);
 
-  if (source === undefined) return <MissingProtocol />;
+  if (source === undefined) return <MissingProtocolScreen />;
   return <ProtocolEditor source={source} isEditing={params.mode === 'edit'} />;
 }

@@ -47,18 +47,18 @@ export function MatLostPanel({ jumpCount }: MatLostPanelProps): ReactElement {
   const status = useMatState(state => state.status);
   const name = useMatState(state => state.preferredMat?.name) ?? t('mat.unnamed');
   const isBluetoothOff = useMatState(state => state.bluetoothState === 'poweredOff');
-  const isTrying = isConnectionPending(status);
+  const isConnecting = isConnectionPending(status);
   const title = t(
-    `live.mat.titles.${isTrying || status === 'reconnectFailed' ? status : 'disconnected'}`,
+    `live.mat.titles.${isConnecting || status === 'reconnectFailed' ? status : 'disconnected'}`,
     { name },
   );
   useAnnouncement(title);
 
   return (
     <StatusView
-      icon={isTrying ? BluetoothSearching : BluetoothOff}
+      icon={isConnecting ? BluetoothSearching : BluetoothOff}
       tone="warning"
-      isPulsing={isTrying}
+      isPulsing={isConnecting}
       isCompact={isShort}
       title={title}
       message={
@@ -72,7 +72,7 @@ export function MatLostPanel({ jumpCount }: MatLostPanelProps): ReactElement {
         </>
       }
     >
-      {!isTrying && <ReconnectActions />}
+      {!isConnecting && <ReconnectActions />}
     </StatusView>
   );
 }

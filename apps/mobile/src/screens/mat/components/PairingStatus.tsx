@@ -18,7 +18,7 @@ const APPEARANCE_BY_PHASE: Record<
   PairingPhase,
   { icon: LucideIcon; tone: Tone; isPulsing?: boolean }
 > = {
-  asking: { icon: Bluetooth, tone: 'accent' },
+  requestingPermission: { icon: Bluetooth, tone: 'accent' },
   permissionDenied: { icon: BluetoothOff, tone: 'warning' },
   poweredOff: { icon: BluetoothOff, tone: 'neutral' },
   unsupported: { icon: BluetoothOff, tone: 'neutral' },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 
-export function MissingProtocol(): ReactElement {
+export function MissingProtocolScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <MissingRecordScreen
