@@ -112,9 +112,11 @@ test('9. Protocol switch', async ({ page }) => {
   await expect(page.getByRole('button', { name: /Maya Okafor/ })).toContainText('33.2 cm');
 });
 
-test('a double tap on Next advances one athlete', async ({ page }) => {
+test('a double tap on Next after a jump advances one athlete', async ({ page }) => {
   await openApp(page, { records: buildSquad() });
   await startSession(page);
+  await sendJumps(page, [500]);
+  await expect(getJumpRows(page)).toHaveCount(1);
 
   await page.getByRole('button', { name: /^Next: / }).dblclick();
 

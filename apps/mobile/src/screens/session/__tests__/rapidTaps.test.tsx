@@ -49,8 +49,9 @@ describe('moving through the queue', () => {
     expect(screen.getByText(/Athlete 1 of 60/)).toBeOnTheScreen();
   });
 
-  it('moves by two athletes for two taps that are 300 ms apart', async () => {
-    await renderLiveSession();
+  it('moves by two athletes for two taps that are 300 ms apart after a jump', async () => {
+    const { sendEvents } = await renderLiveSession();
+    await sendEvents('T0 L500');
 
     fireEvent.press(screen.getByRole('button', { name: NEXT }));
     await advanceTime(300);
