@@ -65,9 +65,14 @@ describe('a landing', () => {
   });
 });
 
-it('says whether the mat is clear only after an event', async () => {
-  const { sendEvents } = await renderLiveSession();
+it('shows no contact status before the first event', async () => {
+  await renderLiveSession();
+
   expect(screen.queryByText(/^(Mat is clear|On the mat)$/)).toBeNull();
+});
+
+it('shows a step onto the mat', async () => {
+  const { sendEvents } = await renderLiveSession();
 
   await sendEvents('L0');
 
@@ -153,14 +158,29 @@ describe('a fault', () => {
     await sendEvents('T50000 L50500 T58000 L400 T8000 L8510');
 
     expect(listJumpRows()).toHaveLength(2);
+  });
+
+  it('reports an unclear signal when the mat’s clock restarts', async () => {
+    const { sendEvents } = await renderLiveSession();
+
+    await sendEvents('T58000 L400');
+
     expect(screen.getByText('Unclear signal from the mat')).toBeOnTheScreen();
+  });
+
+  it('marks a jump as not saved when storage is full', async () => {
+    const { services, sendEvents } = await renderLiveSession();
+    services.storage.failWrites();
+
+    await sendEvents('T0 L500');
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
   });
 
   it('saves a jump again once storage has room', async () => {
     const { services, sendEvents } = await renderLiveSession();
     services.storage.failWrites();
     await sendEvents('T0 L500');
-    expect(screen.getByText('Not saved')).toBeOnTheScreen();
 
     services.storage.allowWrites();
     await pressButton('Save again');
