@@ -1,17 +1,13 @@
 import { buildSquad } from '@dev/builders/buildSquad';
-import type { Page } from '@playwright/test';
 
 import { fillField } from './support/accountSteps';
+import { expectStatistics } from './support/expectStatistics';
 import { expect, test } from './support/fixtures';
 import { pressButton, pressControl } from './support/interactions';
 import { openApp } from './support/openApp';
 import { completeSetup, endSession, sendJumps } from './support/sessionSteps';
 
-async function expectSetFigures(page: Page) {
-  for (const name of ['Mean: 1.36', 'Best 2: 1.47', 'Fatigue index: 15.3 %']) {
-    await expect(page.getByRole('group', { name, exact: true })).toBeVisible();
-  }
-}
+const SET_STATISTICS = ['Mean: 1.36', 'Best 2: 1.47', 'Fatigue index: 15.3 %'];
 
 test('editing a timed hurdle protocol leaves its earlier set unchanged', async ({ page }) => {
   const squad = buildSquad(1);
@@ -34,7 +30,7 @@ test('editing a timed hurdle protocol leaves its earlier set unchanged', async (
     await pressButton(page, 'Start with this protocol');
     await completeSetup(page);
     await sendJumps(page, [520, 500, 480, 460, 440], { contactMs: 200 });
-    await expectSetFigures(page);
+    await expectStatistics(page, SET_STATISTICS);
     await endSession(page);
     await pressButton(page, 'Back');
   });
@@ -60,5 +56,5 @@ test('editing a timed hurdle protocol leaves its earlier set unchanged', async (
   await pressButton(page, /5 jumps/);
   await pressButton(page, new RegExp(squad.athletes[0]!.lastName));
   await expect(page.getByRole('heading', { name: 'Timed hurdles' })).toBeVisible();
-  await expectSetFigures(page);
+  await expectStatistics(page, SET_STATISTICS);
 });

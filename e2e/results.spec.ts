@@ -1,11 +1,11 @@
 import { buildHistory, type SessionInput } from '@dev/builders/historyBuilder';
 import { buildAthlete, buildRoster } from '@dev/builders/recordBuilders';
-import type { Locator, Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 import Papa from 'papaparse';
 
 import { REPEATED_JUMPS } from '@/domain/protocols/defaultProtocols';
 
+import { expectStatistics } from './support/expectStatistics';
 import { expect, test } from './support/fixtures';
 import { pressButton, pressControl } from './support/interactions';
 import { openApp } from './support/openApp';
@@ -22,12 +22,6 @@ const roster = buildRoster();
 const maya = buildAthlete({ rosterId: roster.id });
 const elena = buildAthlete({ rosterId: roster.id, firstName: 'Elena', lastName: 'Petrov' });
 const hana = buildAthlete({ rosterId: roster.id, firstName: 'Hana', lastName: 'Ito' });
-
-async function expectStatistics(scope: Page | Locator, names: string[]) {
-  for (const name of names) {
-    await expect(scope.getByRole('group', { name, exact: true })).toBeVisible();
-  }
-}
 
 test('a set’s numbers agree on every screen and in the CSV', async ({ page }) => {
   const setStatistics = ['Mean: 1.42', 'Best 5: 1.49', 'Fatigue index: 33.5 %'];

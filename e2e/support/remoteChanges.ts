@@ -12,16 +12,21 @@ export function markDeleted<T extends SyncFields>(record: T): T {
   return { ...record, deletedAt, updatedAt: deletedAt };
 }
 
-/** Stores `records` on the server, then reconnects `page` so that it pulls them. */
-export async function pushFromAnotherPhone(page: Page, records: SeedRecords): Promise<void> {
-  await setOnline(page, false);
+/** Stores `records` on the server, in the account that is signed in on `page`. */
+export async function pushToServer(page: Page, records: SeedRecords): Promise<void> {
   const tokens = await page.evaluate(() =>
     window.airmarkPreview.services.tokenStorage.loadTokens(),
   );
-  if (!tokens) throw new Error('pushFromAnotherPhone requires a signed-in page');
+  if (!tokens) throw new Error('pushToServer requires a signed-in page');
   await pushChanges(
     { baseUrl: getSetting('E2E_API_URL'), token: tokens.token, userId: tokens.accountId },
     toChanges(records),
   );
+}
+
+/** Stores `records` on the server, then reconnects `page` so that it pulls them. */
+export async function pushFromAnotherPhone(page: Page, records: SeedRecords): Promise<void> {
+  await setOnline(page, false);
+  await pushToServer(page, records);
   await setOnline(page, true);
 }
