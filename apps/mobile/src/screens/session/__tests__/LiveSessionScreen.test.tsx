@@ -101,6 +101,26 @@ it.each([
 });
 
 describe('Undo', () => {
+  async function deleteJumpAndWait(durationMs: number) {
+    const { sendEvents } = await renderLiveSession();
+    await sendEvents('T0 L500');
+    const deletedAtMs = Date.now();
+    await deleteJump(1);
+    await advanceTime(deletedAtMs + durationMs - Date.now());
+  }
+
+  it('is still offered just before 5 s', async () => {
+    await deleteJumpAndWait(4900);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  it('is no longer offered just after 5 s', async () => {
+    await deleteJumpAndWait(5300);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('restores a jump after moving to the next athlete', async () => {
     const { sendEvents } = await renderLiveSession();
     await sendEvents('T0 L500');
