@@ -1,5 +1,6 @@
 import { Button, Screen, ScreenScrollView, StatusView } from '@airmark/ui';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -55,7 +56,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
             title={t('history.session.emptyTitle')}
             message={t('history.session.emptyMessage')}
           >
-            <Button label={t('common.goBack')} onPress={leaveScreen} />
+            <Button icon={ChevronLeft} label={t('common.goBack')} onPress={leaveScreen} />
           </StatusView>
         </ScreenScrollView>
       )}
