@@ -28,6 +28,7 @@ type AllTimeBest = ChartPoint & { isPersonalBest: boolean };
 
 export type ChartSeries = {
   metric: Metric;
+  aggregate: Aggregate;
   /** One per session, oldest first. */
   points: ChartPoint[];
   firstPoint: ChartPoint;
@@ -81,7 +82,7 @@ export function buildChartSeries(
   const lastPoint = points.at(-1);
   if (summary === null || firstPoint === undefined || lastPoint === undefined) return null;
   const allTimeBest = findAllTimeBest(sessionPoints, filter, units);
-  return { metric, points, firstPoint, lastPoint, summary, allTimeBest };
+  return { metric, aggregate, points, firstPoint, lastPoint, summary, allTimeBest };
 }
 
 export function findNearestPoint({ points }: ChartSeries, timeMs: number): ChartPoint {

@@ -23,13 +23,13 @@ export const charts = {
   },
   // date-fns format patterns.
   axisPatterns: { hour: 'h:mm a', day: 'MMM d', month: 'MMM yyyy' },
-  latest: 'Latest',
+  latest: { best: 'Latest', mean: 'Latest mean' },
   since: 'since {{date}}',
   noChange: 'No change',
   best: 'Best',
   mean: 'Mean',
   sessions: 'Sessions',
-  allTimeBest: 'All-time best',
+  allTimeBest: 'Best jump ever',
   textAlternative_one: '{{metric}} chart, {{count}} session: {{lastValue}} on {{lastDate}}',
   textAlternative_other:
     '{{metric}} chart, {{count}} sessions: from {{firstValue}} on {{firstDate}} to {{lastValue}} on {{lastDate}}',

@@ -45,7 +45,7 @@ export function ChartPanel({ series }: ChartPanelProps): ReactElement {
     <>
       <View className="flex-row items-start gap-3">
         <Statistic
-          label={t('charts.latest')}
+          label={t(`charts.latest.${series.aggregate}`)}
           size="large"
           {...formatParts(series.metric, series.lastPoint.value)}
         />
