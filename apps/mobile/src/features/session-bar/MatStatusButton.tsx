@@ -19,7 +19,9 @@ const DOT_COLORS = {
 function getDisplayStatus({
   status,
   scanStatus,
+  bluetoothState,
 }: MatState): keyof typeof DOT_COLORS | 'disconnected' {
+  if (bluetoothState === 'poweredOff') return 'disconnected';
   if (status === 'connected' || status === 'connecting' || status === 'reconnecting') return status;
   return scanStatus === 'scanning' ? 'scanning' : 'disconnected';
 }

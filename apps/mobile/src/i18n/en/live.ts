@@ -44,6 +44,7 @@ export const live = {
       reconnecting: 'Reconnecting to {{name}}',
       reconnectFailed: 'Can’t reach {{name}}',
       disconnected: 'No mat connected',
+      bluetoothOff: 'Bluetooth is off',
     },
     saved_zero: 'The set is paused.',
     saved_one: 'The set is paused and its jump is saved.',
@@ -92,6 +93,7 @@ export const live = {
     rank_ordinal_two: '{{count}}nd of {{rankedCount}}',
     rank_ordinal_few: '{{count}}rd of {{rankedCount}}',
     rank_ordinal_other: '{{count}}th of {{rankedCount}}',
+    best: 'Best',
     lastJump: 'Last jump',
     usualMean: 'Usual mean {{value}}',
     emptyTitle: 'No result in this set',
@@ -143,6 +145,6 @@ export const live = {
   },
   closed: {
     title: 'This session is closed',
-    message: 'Another phone ended it, or deleted it or its athletes.',
+    message: 'It was ended or deleted on another phone.',
   },
 } as const;

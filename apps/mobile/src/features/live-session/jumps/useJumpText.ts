@@ -37,21 +37,26 @@ export function useJumpText(
   const { t } = useTranslation();
   const { formatParts, formatText } = useMetricFormat();
   const primaryMetric = getPrimaryMetric(protocol);
-  const measuredMetrics = [
-    ...new Set([getHeadlineMetric(jump, protocol), ...protocol.metrics]),
-  ].filter(metric => getMetricValue(jump, metric) !== null);
+  const metrics = [...new Set([getHeadlineMetric(jump, protocol), ...protocol.metrics])];
+  const isMeasured = (metric: Metric): boolean => getMetricValue(jump, metric) !== null;
   const formatValue = (metric: Metric): string => formatText(metric, getMetricValue(jump, metric));
   const formatDetail = (metric: Metric): string => formatValue(metric).replace(' ', NO_BREAK_SPACE);
-  const detailMetrics = measuredMetrics.filter(metric => metric !== primaryMetric);
+  // Details have no labels, so an air time must not take the position of a missing ground time.
+  const detailMetrics = metrics
+    .filter(metric => metric !== primaryMetric)
+    .slice(0, MAX_ROW_DETAIL_COUNT)
+    .filter(isMeasured);
   const descriptionParts = [
-    ...measuredMetrics.map(metric => `${t(`metrics.name.${metric}`)} ${formatValue(metric)}`),
+    ...metrics
+      .filter(isMeasured)
+      .map(metric => `${t(`metrics.name.${metric}`)} ${formatValue(metric)}`),
     marks?.targetStatus && t(`targets.status.${marks.targetStatus}`),
     marks?.isPersonalBest && t('metrics.personalBest'),
     marks?.isExcluded && t('live.jumps.excluded'),
   ];
   return {
     primary: formatParts(primaryMetric, getMetricValue(jump, primaryMetric)),
-    details: joinCaption(detailMetrics.slice(0, MAX_ROW_DETAIL_COUNT).map(formatDetail)),
+    details: joinCaption(detailMetrics.map(formatDetail)),
     description: joinLabel(descriptionParts),
   };
 }

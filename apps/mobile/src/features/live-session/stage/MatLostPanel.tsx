@@ -48,10 +48,8 @@ export function MatLostPanel({ jumpCount }: MatLostPanelProps): ReactElement {
   const name = useMatState(state => state.preferredMat?.name) ?? t('mat.unnamed');
   const isBluetoothOff = useMatState(state => state.bluetoothState === 'poweredOff');
   const isConnecting = isConnectionPending(status);
-  const title = t(
-    `live.mat.titles.${isConnecting || status === 'reconnectFailed' ? status : 'disconnected'}`,
-    { name },
-  );
+  const linkStatus = isConnecting || status === 'reconnectFailed' ? status : 'disconnected';
+  const title = t(`live.mat.titles.${isBluetoothOff ? 'bluetoothOff' : linkStatus}`, { name });
   useAnnouncement(title);
 
   return (

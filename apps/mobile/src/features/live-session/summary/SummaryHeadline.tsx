@@ -19,7 +19,7 @@ type SummaryHeadlineProps = {
   /** The landing that completes a set opens the summary, so its own result is shown here. */
   lastJump: Jump | undefined;
   badges: ReactNode;
-  /** Its badge leaves room only for the metric's short name. */
+  /** Its badge leaves no room for a metric name longer than "RSI". */
   isPersonalBest: boolean;
   width: number;
 };
@@ -39,7 +39,9 @@ export function SummaryHeadline({
     <View>
       <View className="min-h-6 flex-row items-center gap-1.5">
         <Text variant="overline" color="muted" maxFontSizeMultiplier={1.4} className="flex-1">
-          {t(`metrics.${isPersonalBest ? 'name' : 'best'}.${metric}`)}
+          {isPersonalBest && metric !== 'rsi'
+            ? t('live.summary.best')
+            : t(`metrics.best.${metric}`)}
         </Text>
         {badges}
       </View>
@@ -56,7 +58,7 @@ export function SummaryHeadline({
               {t('live.summary.lastJump')}
             </Text>
             <Measurement
-              value={formatParts(metric, getMetricValue(lastJump, metric)).value}
+              {...formatParts(metric, getMetricValue(lastJump, metric))}
               size={statisticSize}
             />
           </View>

@@ -32,6 +32,16 @@ it('shows the best, the mean and the fatigue index', async () => {
   expect(screen.getByLabelText('Fatigue index: 3.8 %')).toBeOnTheScreen();
 });
 
+it('shows no air time in the position of a standing start’s missing ground time', async () => {
+  const { sendEvents } = await renderLiveSession();
+  await switchProtocol(/Repeated jumps/);
+
+  await sendEvents('T0 L500 T700 L1220');
+  await pressButton('End set');
+
+  expect(screen.getByLabelText(/^Jump 1:/)).toHaveTextContent('1–30.7 cmExcluded');
+});
+
 it('ranks the athlete among those tested', async () => {
   const { sendEvents } = await renderLiveSession();
   await sendEvents('T0 L600 T2000');

@@ -5,6 +5,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useProtocolText } from '@/components/protocols/useProtocolText';
+import { useLiveLayout } from '@/features/live-session/useLiveLayout';
 import { useLiveSessionState } from '@/hooks/useLiveSessionState';
 import { useMatState } from '@/hooks/useMatState';
 
@@ -38,13 +40,19 @@ export const SessionTopBar = memo(function SessionTopBar({
   openOverlay,
 }: SessionTopBarProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLiveLayout();
+  const { getShortName } = useProtocolText();
   const protocolName = useLiveSessionState(state => state.currentSet?.protocol.name ?? '');
+  const shortName = useLiveSessionState(({ currentSet }) =>
+    currentSet ? getShortName(currentSet.protocol) : '',
+  );
   return (
     <View className="flex-row items-center justify-between gap-1.5">
       <IconButton icon={X} label={t('live.controls.leave')} onPress={() => openOverlay('exit')} />
       <Chip
         hasMenu
-        label={protocolName}
+        isCompact={isNarrow}
+        label={isNarrow ? shortName : protocolName}
         accessibilityLabel={t('live.protocolButton', { name: protocolName })}
         onPress={() => openOverlay('protocol')}
       />
