@@ -22,7 +22,7 @@ export function Statistic({
   const accessibleName = [`${label}: ${value} ${unit ?? ''}`.trim(), ...captions].join(', ');
   return (
     <View accessible role="group" aria-label={accessibleName} className="max-w-full grow gap-0.5">
-      <Text variant="overline" color="muted" maxFontSizeMultiplier={1.4} className="mb-0.5">
+      <Text variant="overline" color="muted" maxFontSizeMultiplier={1.2} className="mb-0.5">
         {label}
       </Text>
       <Measurement value={value} unit={unit} size={size} />

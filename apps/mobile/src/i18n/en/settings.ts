@@ -58,7 +58,7 @@ export const settings = {
   failed: {
     title_one: '{{count, number}} change couldn’t sync',
     title_other: '{{count, number}} changes couldn’t sync',
-    subtitle: 'Still saved on this phone. Edit what’s listed, or try again.',
+    subtitle: 'Still saved on this phone. Correct each where you entered it, or try again.',
     types: {
       roster: 'Roster',
       athlete: 'Athlete',

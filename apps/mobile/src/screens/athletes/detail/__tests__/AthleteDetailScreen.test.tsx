@@ -111,7 +111,7 @@ describe('best and recent values', () => {
 describe('the baseline', () => {
   it.each([
     [5, 'Above usual'],
-    [4, 'Usual needs 1 more session'],
+    [4, '1 more session to compare'],
   ])('after %i earlier sessions says "%s"', async (sessionCount, expectedText) => {
     const earlierSessions = buildEarlierSessions(sessionCount, [{ athlete: maya, jumps: [35] }]);
 

@@ -64,7 +64,7 @@ export const BaselineRow = memo(function BaselineRow({
         </Text>
         {isNarrow && badge && <View className="my-1 items-start">{badge}</View>}
       </View>
-      <View className="items-end gap-0.5">
+      <View className="items-end gap-1.5">
         {change !== null && <Measurement value={change} unit={unit} />}
         {!isNarrow && badge}
       </View>
