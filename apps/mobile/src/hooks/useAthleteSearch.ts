@@ -7,7 +7,7 @@ import { cacheSearchKeys, searchAthletes } from '@/domain/rosters/searchAthletes
 
 import { runAfterPaint } from './runAfterPaint';
 
-const SEARCH_DEBOUNCE_MS = 120;
+export const SEARCH_DEBOUNCE_MS = 120;
 
 type AthleteSearch<T> = {
   query: string;
